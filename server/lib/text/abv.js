@@ -10,7 +10,7 @@ const CONTEXT_LENGTH = 32;
 
 const DIGIT_BY_MISREAD_LETTER = { O: '0', o: '0', I: '1', l: '1', S: '5' };
 const NUMBER_PATTERN =
-  /(?<!\d)(?<!\d[.,])((?:(?<!\p{L})[Il])?\d{1,3}(?:[Oo](?!\p{L}))?)(?:(?:[.,·'’]|°(?=\d(?!\d))|[.,] (?=\d ?% ?(?:[Vv][Oo]|[Bb][Yy])))(\d{1,2}|[OoS](?!\p{L})))?(?!\d)/gu;
+  /(?<!\d)(?<!\d[.,])((?:(?<!\p{L})[Il])?\d{1,3}(?:[Oo](?!\p{L}))?)(?:(?:[.,·'’]|[.,] (?=\d ?% ?(?:[Vv][Oo]|[Bb][Yy])))(\d{1,2}|[OoS](?!\p{L})))?(?!\d)/gu;
 
 const ALCOHOL = String.raw`a[l1i][ck](?:ohol|ool|ol)?`;
 const VOLUME = String.raw`(?:v[o0][l1i](?:umen?)?|obj|v/v|об)`;

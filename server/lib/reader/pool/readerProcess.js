@@ -1,0 +1,56 @@
+// The parent's handle on one reader child process, which reads one image at a time.
+const { fork } = require('node:child_process');
+const { ImageDecodeError, ReaderBusyError } = require('../errors');
+
+const CHILD_ENTRY_PATH = require.resolve('./childEntry');
+const CHILD_ENVIRONMENT = {
+  ORT_DISABLE_TELEMETRY: '1',
+};
+
+function deserializeError({ name, message }) {
+  return name === ImageDecodeError.name ? new ImageDecodeError(message) : new Error(message);
+}
+
+/** Forks a reader. Only one `call` may be pending at a time; it rejects if the child exits. */
+function forkReaderProcess() {
+  const child = fork(CHILD_ENTRY_PATH, {
+    env: { ...process.env, ...CHILD_ENVIRONMENT },
+    execArgv: [],
+    serialization: 'advanced',
+  });
+  let pendingCall = null;
+
+  const exited = new Promise((resolve) => {
+    function handleExit(reason) {
+      pendingCall?.reject(new ReaderBusyError(`Reader process ${child.pid} exited: ${reason}`));
+      resolve(reason);
+    }
+    child.once('exit', (exitCode, signal) => handleExit(signal ?? `code ${exitCode}`));
+    // Emitted for a failed spawn or a write to a closed channel; 'exit' may not follow.
+    child.on('error', (error) => handleExit(error.message));
+  });
+
+  child.on('message', ({ result, error }) => {
+    if (error) pendingCall.reject(deserializeError(error));
+    else pendingCall.resolve(result);
+  });
+
+  function call(method, parameters) {
+    return new Promise((resolve, reject) => {
+      pendingCall = { resolve, reject };
+      child.send({ method, parameters });
+    });
+  }
+
+  return {
+    pid: child.pid,
+    exited,
+    loadModels: (options) => call('loadModels', options),
+    readPage: (imageBuffer, kind) => call('readPage', { imageBuffer, kind }),
+    abortRead: () => child.send({ method: 'abortRead' }),
+    // The child holds no state worth a clean shutdown, and it ignores SIGTERM.
+    kill: () => child.kill('SIGKILL'),
+  };
+}
+
+module.exports = { forkReaderProcess };

@@ -2,6 +2,8 @@
 // carry a user's words or an identifier.
 const { z } = require('zod');
 
+const { pickModeSchema } = require('./schemas');
+
 const MAX_EVENTS_PER_BATCH = 50;
 const MAX_CRASH_FRAMES = 8;
 const APP_VERSION_PATTERN = /^\d{1,4}\.\d{1,4}\.\d{1,4}$/;
@@ -40,7 +42,7 @@ const EVENT_PROPERTIES = {
   wishlist_item_added: { source: z.enum(['manual', 'pick']) },
   scan_finished: { outcome: readOutcomeSchema },
   pick_finished: {
-    mode: z.enum(['solid', 'new']),
+    mode: pickModeSchema,
     input: z.enum(['photo', 'text']),
     outcome: readOutcomeSchema,
   },

@@ -1,20 +1,46 @@
-// Turns the text read from a label into the fields of a drink.
-const { MAX_NAME_LENGTH } = require('@aftersip/common/limits');
-const { findTerms, identifyDrink } = require('../knowledge');
-const { findAbv } = require('../text/abv');
-const { measureBoxes } = require('../text/geometry');
+// Turns the text read from a label into the fields of a drink. See docs/labels.md.
+const { inferAttributes } = require('./attributes');
+const { buildBlocks } = require('./blocks');
+const { isPlausibleAbv, selectCollection } = require('./collection');
+const { formatName } = require('./formatting');
+const { buildLines } = require('./lines');
+const { correctText } = require('./misreadings');
+const { composeName } = require('./name');
+const { readNumbers } = require('./numbers');
+const { selectProducer } = require('./producer');
+const { rankByProminence } = require('./prominence');
+const { classifyLine } = require('./roles');
+const { selectTitles } = require('./titles');
+
+/** Returns `{ collection, numbers, blocks, titles }`, or null if `page` shows no drink. */
+function analyzeLabel(page) {
+  const lines = buildLines(page);
+  const numbers = readNumbers(lines);
+  const rankedBlocks = rankByProminence(buildBlocks(lines), page.width);
+  const collection = selectCollection(rankedBlocks, numbers);
+  if (!collection) return null;
+
+  // Within one collection, looser matches are safe and words such as "Blonde" become styles.
+  const blocks = rankedBlocks.map((block) =>
+    classifyLine({ ...block, text: correctText(block, collection) }, collection),
+  );
+  return { collection, numbers, blocks, titles: selectTitles(blocks) };
+}
 
 /** Returns `{ name, producer, collection, style, origin, abv }`, or null if `page` shows no drink. */
 function parseLabel(page) {
-  const boxes = measureBoxes(page);
-  const description = boxes.map((box) => box.text).join('\n');
-  const abv = findAbv(description)?.abv ?? null;
-  if (abv === null && findTerms(description).every((term) => term.isAmbiguous)) return null;
+  const label = analyzeLabel(page);
+  if (!label) return null;
+  const { collection, numbers } = label;
 
-  const [tallestBox] = boxes.toSorted((a, b) => b.height - a.height);
-  const name = tallestBox.text.slice(0, MAX_NAME_LENGTH);
-  const { collection, style, producer, origin } = identifyDrink({ name, description });
-  return { name, producer, collection: collection ?? 'Other', style, origin, abv };
+  const producer = selectProducer(label);
+  const producerName = (producer && formatName(producer.text)) || null;
+  const { style, origin } = inferAttributes(label, producerName);
+  const name = formatName(composeName(label, producer) ?? style ?? '');
+  if (!name) return null;
+
+  const abv = isPlausibleAbv(numbers.abv, collection) ? numbers.abv : null;
+  return { name, producer: producerName, collection, style, origin, abv };
 }
 
 module.exports = { parseLabel };

@@ -1,0 +1,55 @@
+// Turns text as it was printed and read into text as a person would type it.
+const { MAX_NAME_LENGTH } = require('@aftersip/common/limits');
+const { buildNameKey } = require('@aftersip/common/text');
+const { abbreviations, acronyms } = require('./data/words.json');
+const { isSameReading } = require('./misreadings');
+const { findSpans, replaceSpans } = require('./spans');
+const { isParticle } = require('./words');
+
+const LETTER_RUN_PATTERN = /[\p{L}\p{M}]+/gu;
+const CONSONANTS_PATTERN = /^[B-DF-HJ-NP-TV-XZ]{2,4}$/;
+const EDGE_PUNCTUATION_PATTERN = /^[^\p{L}\p{N}]+|[^\p{L}\p{M}\p{N})!]+$/gu;
+const LOST_SPACE_PATTERN = /(?<=\p{Ll}{3})(?=\p{Lu}\p{Ll})/gu;
+
+/** Restores the accents, spaces and misread letters of the known terms in `text`. */
+function restoreSpelling(text) {
+  return replaceSpans(text, findSpans(text), ({ name, start, end }) => {
+    const printedText = text.slice(start, end);
+    const lettersBefore = /\p{L}*$/u.exec(text.slice(0, start))[0];
+    const lettersAfter = /^\p{L}*/u.exec(text.slice(end))[0];
+    const isPartOfWord = [lettersBefore, lettersAfter].some(
+      (letters) => /^\p{L}{1,2}$/u.test(letters) && !(letters.length === 2 && isParticle(letters)),
+    );
+    if (isPartOfWord) return printedText;
+    const spelling = isSameReading(buildNameKey(printedText), buildNameKey(name))
+      ? name
+      : printedText;
+    return `${lettersBefore && ' '}${spelling}${lettersAfter && ' '}`;
+  });
+}
+
+function capitalizeWord(word, offset, text) {
+  const lowercaseWord = word.toLowerCase();
+  const isMixedCase = word !== lowercaseWord && word !== word.toUpperCase();
+  const isAcronym =
+    acronyms.includes(word) ||
+    (CONSONANTS_PATTERN.test(word) && !abbreviations.includes(lowercaseWord));
+  if (isMixedCase || isAcronym) return word;
+
+  const isWordEnding = word.length <= 2 && /(?:\p{L}['’]|\d)$/u.test(text.slice(0, offset));
+  const isInnerParticle =
+    offset > 0 && isParticle(word) && /^[ '’-]/.test(text.slice(offset + word.length));
+  if (isWordEnding || isInnerParticle) return lowercaseWord;
+  return lowercaseWord.replace(/^\p{L}|(?<=^mc)\p{L}/gu, (letter) => letter.toUpperCase());
+}
+
+/** Returns `text` as a field's value: "CHATEAU DE L'ETANG," becomes "Château de l'Etang". */
+function formatName(text) {
+  return restoreSpelling(text.slice(0, MAX_NAME_LENGTH).replace(LOST_SPACE_PATTERN, ' '))
+    .replace(EDGE_PUNCTUATION_PATTERN, '')
+    .replace(LETTER_RUN_PATTERN, capitalizeWord)
+    .slice(0, MAX_NAME_LENGTH)
+    .trim();
+}
+
+module.exports = { formatName };

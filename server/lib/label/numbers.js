@@ -1,0 +1,77 @@
+// Reads a label's numbers (ABV, contents, vintage, age) and removes them from its text.
+const { findAbv } = require('../text/abv');
+
+const VOLUME_PATTERN =
+  /(?<![\d.,])\d[\dO]{0,3}(?:[.,]\d{1,3})? ?(?:[mc][l1i]|l|lt|lit(?:re|er|ro)s?|f[l1i]\.? ?[o0]z|pint)\.? ?[e℮]?(?!\p{L})/giu;
+const WEIGHT_PATTERN =
+  /(?<![\d.,])\d{1,4}(?:[.,]\d{1,2})? ?(?:g|gr|grams?|kg|[o0]z|lbs?)\.? ?[e℮]?(?!\p{L})/giu;
+
+// Oil and shampoo also come in 250 ml, 500 ml and 1 l, but rarely in these sizes.
+const BOTTLE_SIZE_PATTERN = /^(?:(?:7[05]0|330|355|375|440|473|568) ?m|0[.,](?:75?|33) ?l|\d+ ?c)/i;
+
+const YEAR_PATTERN = /(?<![\d.,/-])(?:1\d|20)\d\d(?![\d%/-]|[.,]\d)/g;
+const MIN_VINTAGE = 1950;
+const NON_VINTAGE_CONTEXT_PATTERN =
+  /(?:\b(?:est[abd'.]{0,4}|established|since|anno|dal|seit|sinds|gegr\p{L}{0,5}|depuis|desde|f[ou]{1,2}nd\p{L}{2,4}|before|end|exp|batch|lot|no|medal|d'or|concours|awards?)|n°)[\s.:]{0,3}(?:[ie][nm]\s?)?$/iu;
+const CONTEXT_LENGTH = 24;
+
+const AGE_UNIT = String.raw`years?|yrs?|a[nñ]os|ans|anni|jahre`;
+const AGE_PATTERN = new RegExp(
+  String.raw`(?:aged\s?)?(?<!\d|over\s)(\d{1,2})[\s-]?(?:aged\s)?(${AGE_UNIT})(?:[\s-]?(?:old|d'[aâ]ge|alt))?(?!\p{L})`,
+  'giu',
+);
+const BARE_AGE_PATTERN = /^(?:aged ?)?(1[0-8]|2[015]|30)$/im;
+
+function findLabelAbv(lines) {
+  // Percentages that share their line with other percentages are the parts of a blend.
+  const matches = lines
+    .map(({ text }) => ({ ...findAbv(text), isBlend: text.split('%').length > 2 }))
+    .filter(({ notation, isBlend }) => notation && !(notation === 'unmarked' && isBlend));
+  return matches.find(({ notation }) => notation === 'explicit') ?? matches.at(-1);
+}
+
+function findVintage(text) {
+  const currentYear = new Date().getFullYear();
+  const match = Array.from(text.matchAll(YEAR_PATTERN)).find(({ 0: year, index }) => {
+    const context = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
+    const isInRange = Number(year) >= MIN_VINTAGE && Number(year) <= currentYear;
+    return isInRange && !NON_VINTAGE_CONTEXT_PATTERN.test(context);
+  });
+  return match?.[0] ?? null;
+}
+
+function findAge(text) {
+  const [match] = text.matchAll(AGE_PATTERN);
+  if (!match) return BARE_AGE_PATTERN.exec(text)?.[1] ?? null;
+  const [, yearCount, unit] = match;
+  return `${yearCount} ${/^y/i.test(unit) ? 'Years' : unit.replace(/anos/i, 'Años')}`;
+}
+
+/** Returns the numbers in `lines`. `vintage` and `age` are text for the name, or null. */
+function readNumbers(lines) {
+  const text = lines.map((line) => line.text).join('\n');
+  const abvMatch = findLabelAbv(lines);
+  const volumes = text.match(VOLUME_PATTERN) ?? [];
+  return {
+    abv: abvMatch?.abv ?? null,
+    isAbvCertain: abvMatch !== undefined && abvMatch.notation !== 'unmarked',
+    hasVolume: volumes.length > 0,
+    hasBottleSize: volumes.some((volume) => BOTTLE_SIZE_PATTERN.test(volume)),
+    vintage: findVintage(text),
+    age: findAge(text),
+  };
+}
+
+/** Returns `text` without its ABV, contents, age and years. */
+function removeNumbers(text) {
+  const { start, end } = findAbv(text) ?? { start: 0, end: 0 };
+  return `${text.slice(0, start)} ${text.slice(end)}`
+    .replace(VOLUME_PATTERN, ' ')
+    .replace(WEIGHT_PATTERN, ' ')
+    .replace(AGE_PATTERN, ' ')
+    .replace(YEAR_PATTERN, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+module.exports = { readNumbers, removeNumbers };

@@ -1,0 +1,92 @@
+// Finds who made the drink: a known brand, a name with a marker, or a title by its position.
+const { findSpanOfKind } = require('./spans');
+const { removeDesignation } = require('./titles');
+const { isDistinctiveWord, splitWords } = require('./words');
+
+// Added to the prominence of a candidate's block.
+const KNOWN_BRAND_BONUS = 0.6;
+const MARKER_BONUS = 0.3;
+
+const MIN_MARKED_NAME_CONFIDENCE = 0.8;
+const MAX_MARKED_NAME_WORD_COUNT = 6;
+const NAME_END_KINDS = ['legalForm', 'boilerplate', 'credit', 'importer'];
+const NAME_END_PATTERN = /[,，;•·|(]| [-–] |\d{3}/;
+const BYLINE_PATTERN = /^(?:by|par) /i;
+
+function findKnownBrand(block, collection) {
+  const span = block.spans.find(
+    ({ kind, collection: spanCollection, isAmbiguous, isExact }) =>
+      kind === 'producer' &&
+      (block.unknownWords.length === 0 ||
+        (spanCollection === collection && !isAmbiguous && (isExact || block.role === 'title'))),
+  );
+  if (!span) return null;
+  const bonus = span.collection === collection ? KNOWN_BRAND_BONUS : 0;
+  const brand = block.text.slice(span.start, span.end);
+  return { text: span.name, brand, block, score: block.prominence + bonus };
+}
+
+/** Returns the offset at which a name that starts at `start` gives way to an address or the like. */
+function findNameEnd({ text, spans }, start) {
+  const endSpan = spans.find((span) => span.start >= start && NAME_END_KINDS.includes(span.kind));
+  const [name] = text.slice(start, endSpan?.start).split(NAME_END_PATTERN);
+  return start + name.length;
+}
+
+function findMarkedName(block) {
+  const credit = block.spans.findLast(({ kind }) => kind === 'credit');
+  const prefix = findSpanOfKind(block, ['estatePrefix', 'producerPrefix']);
+  const suffix = findSpanOfKind(block, ['producerSuffix', 'legalForm']);
+  if (!(credit || prefix || suffix) || block.confidence < MIN_MARKED_NAME_CONFIDENCE) return null;
+
+  const start = credit?.end ?? (block.role === 'title' ? 0 : (prefix?.start ?? 0));
+  const end = findNameEnd(block, start);
+  const text = block.text.slice(start, end);
+  const brand = block.text.slice(start, Math.min(suffix?.start ?? end, end));
+  const isName =
+    splitWords(brand).some(isDistinctiveWord) &&
+    splitWords(text).length <= MAX_MARKED_NAME_WORD_COUNT;
+  if (!isName || block.role === 'prefix') return null;
+  return { text, brand, block, score: block.prominence + MARKER_BONUS };
+}
+
+/** On a wine label, a smaller name below the appellation or the grape is the grower's. */
+function isSignature(title, mainTitle, blocks) {
+  return blocks.some(
+    ({ role, top }) => role === 'designation' && top > mainTitle.top && top < title.top,
+  );
+}
+
+function selectTitleByPosition({ titles, blocks, collection }) {
+  const candidates = titles.filter((title) => !findSpanOfKind(title, ['cuveePrefix']));
+  const [mainTitle, secondTitle] = candidates;
+  if (!secondTitle) return mainTitle;
+
+  const [isMainAProduct, isSecondAProduct] = candidates.map((title) =>
+    Boolean(findSpanOfKind(title, ['style'])),
+  );
+  if (isMainAProduct !== isSecondAProduct) return isMainAProduct ? secondTitle : mainTitle;
+  if (BYLINE_PATTERN.test(secondTitle.text)) return secondTitle;
+  if (collection === 'Wine' && isSignature(secondTitle, mainTitle, blocks)) return secondTitle;
+  return secondTitle.top < mainTitle.top ? secondTitle : mainTitle;
+}
+
+/**
+ * Returns `{ text, brand, block }`, or null. `text` is the producer in full ("Tern Brewing Co"),
+ * and `brand` is the part that belongs in a drink's name ("Tern").
+ */
+function selectProducer(label) {
+  const [bestCandidate] = label.blocks
+    .filter((block) => !findSpanOfKind(block, ['importer']))
+    .flatMap((block) => [findKnownBrand(block, label.collection), findMarkedName(block)])
+    .filter(Boolean)
+    .sort((first, second) => second.score - first.score);
+  if (bestCandidate) return bestCandidate;
+
+  const block = selectTitleByPosition(label);
+  if (!block) return null;
+  const text = removeDesignation(block).replace(BYLINE_PATTERN, '');
+  return { text, brand: text, block };
+}
+
+module.exports = { selectProducer };

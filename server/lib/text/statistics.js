@@ -1,8 +1,13 @@
 // Summary statistics for measurements of text.
 
+/** Returns the value that `fraction` of `values` lie below, or 0 when `values` is empty. */
+function computeQuantile(values, fraction) {
+  return values.toSorted((a, b) => a - b)[Math.floor(values.length * fraction)] ?? 0;
+}
+
 /** Returns the upper median of `values`, or 0 when `values` is empty. */
 function computeMedian(values) {
-  return values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+  return computeQuantile(values, 0.5);
 }
 
 /** Returns the fraction of `items` that satisfy `predicate`, or 0 when `items` is empty. */
@@ -10,4 +15,4 @@ function computeFraction(items, predicate) {
   return items.length === 0 ? 0 : items.filter(predicate).length / items.length;
 }
 
-module.exports = { computeFraction, computeMedian };
+module.exports = { computeFraction, computeMedian, computeQuantile };

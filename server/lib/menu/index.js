@@ -1,0 +1,25 @@
+// Reads the drinks off a menu: layout, lines, entries, items. See docs/menus.md.
+const { buildEntries } = require('./entries');
+const { buildItems } = require('./items');
+const { layOutText } = require('./layout/pastedText');
+const { layOutPage } = require('./layout/photoPage');
+const { parseLines } = require('./lines');
+
+function parseColumns(columns) {
+  return buildItems(buildEntries(parseLines(columns)));
+}
+
+/**
+ * Returns `[{ name, producer, collection, style, origin, abv, price, description, confidence }]`
+ * for the reader's `page`, or `[]` if it is not a drinks menu.
+ */
+function parseMenuPage(page) {
+  return parseColumns(layOutPage(page));
+}
+
+/** Returns what `parseMenuPage` returns, for the pasted `text` of a menu. */
+function parseMenuText(text) {
+  return parseColumns(layOutText(text));
+}
+
+module.exports = { parseMenuPage, parseMenuText };

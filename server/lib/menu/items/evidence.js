@@ -1,0 +1,91 @@
+// Collects what the text of one entry says about whether it is a drink.
+const { findTerms } = require('../../knowledge');
+const { findDrinkWords } = require('../headings');
+const { CONNECTORS, EXTRAS, FOODS, listUncoveredWords, splitWords } = require('../vocabulary');
+
+const ALCOHOLIC_COLLECTIONS = ['Wine', 'Beer', 'Cocktails', 'Whisky', 'Spirits'];
+const MIN_SUFFIX_LENGTH = 5;
+const MIN_STEM_LENGTH = 4;
+
+function findDrinkTerms(text) {
+  const nouns = findDrinkWords(text).map(({ collections, start, end }) => ({
+    kind: 'collection',
+    collection: collections[0] ?? 'Other',
+    start,
+    end,
+  }));
+  return [...findTerms(text).filter((term) => term.collection), ...nouns];
+}
+
+/** Returns whether `key` ends with a food, as the compound "kaesekuchen" does. */
+function endsWithFood(key) {
+  for (let start = MIN_STEM_LENGTH; start <= key.length - MIN_SUFFIX_LENGTH; start += 1) {
+    if (FOODS.keys.has(key.slice(start))) return true;
+  }
+  return false;
+}
+
+/** Returns the food words of `text` that are not part of one of `drinkTerms`. */
+function findFoods(text, drinkTerms) {
+  const compounds = splitWords(text).filter((word) => endsWithFood(word.key));
+  return [...FOODS.findPhrases(text), ...compounds].filter(
+    (food) =>
+      !drinkTerms.some(
+        (term) =>
+          term.isExact && !term.isAmbiguous && term.start <= food.start && food.end <= term.end,
+      ),
+  );
+}
+
+/**
+ * Returns whether one of `spans` is what `name` denotes. It is not in "Chocolate Cake Stout", where
+ * a drink follows directly, but it is in "Beer Can Chicken" and "Mussels in White Wine".
+ */
+function isHeadNoun(name, spans, drinkTerms) {
+  if (spans.length === 0) return false;
+  const end = Math.max(...spans.map((span) => span.end));
+  return !drinkTerms.some(
+    (term) => term.end > end && !CONNECTORS.occursIn(name.slice(end, term.start)),
+  );
+}
+
+/** Returns whether `name` is a drink with something added: "Latte with Oat Milk". */
+function isDrinkWithAddition(name, [addition], drinkTerms) {
+  return drinkTerms.some((term) => CONNECTORS.occursIn(name.slice(term.end, addition.start)));
+}
+
+/** Returns the facts about `entry` that `estimateConfidences` weighs. */
+function collectEvidence(entry) {
+  const { name, description } = entry;
+  const nameTerms = findDrinkTerms(name);
+  const detailTerms = findDrinkTerms(description);
+  const foods = findFoods(name, nameTerms);
+  const extras = EXTRAS.findPhrases(name);
+  const isDish = isHeadNoun(name, foods, nameTerms);
+  const isWholeName = nameTerms.length > 0 && listUncoveredWords(name, nameTerms).length === 0;
+  const certainDetailTerms = detailTerms.filter((term) => !term.isAmbiguous);
+  const detailFoodCount = findFoods(description, detailTerms).length;
+
+  return {
+    isDish,
+    isExtra:
+      /^(?:add|extra|sub)\b(?! (?:dry|brut|special|pale|stout|old|a[nñ]ejo))/i.test(name) ||
+      (isHeadNoun(name, extras, nameTerms) && !isDrinkWithAddition(name, extras, nameTerms)),
+    hasFoodModifier: foods.length > 0 && !isDish,
+    namesDrink: !isDish && (isWholeName || nameTerms.some((term) => !term.isAmbiguous)),
+    mayNameDrink: !isDish && nameTerms.length > 0,
+    startsWithBrand: nameTerms.some(
+      (term) => term.kind === 'producer' && term.start === 0 && !term.isAmbiguous,
+    ),
+    describesDrink: certainDetailTerms.length > detailFoodCount,
+    describesAlcohol:
+      detailFoodCount === 0 &&
+      detailTerms.some((term) => ALCOHOLIC_COLLECTIONS.includes(term.collection)),
+    describesFood: detailFoodCount > certainDetailTerms.length,
+    hasAbv: entry.abv !== null,
+    hasVolume: entry.hasVolume,
+    hasPrintedStyle: entry.style !== null && entry.nameLine.isTabular,
+  };
+}
+
+module.exports = { collectEvidence };

@@ -1,0 +1,61 @@
+// Turns entries into menu items: keeps the drinks, and identifies each one.
+const { MAX_NAME_LENGTH } = require('@aftersip/common/limits');
+const { buildNameKey } = require('@aftersip/common/text');
+
+const { identifyDrink } = require('../../knowledge');
+const { addCollections } = require('./collections');
+const { addConfidences } = require('./confidence');
+const { assignFields } = require('./fields');
+
+const MIN_ITEM_CONFIDENCE = 0.5;
+// A menu is refused unless one of its items reaches this.
+const MIN_MENU_CONFIDENCE = 0.7;
+
+function truncateText(text) {
+  return text ? text.slice(0, MAX_NAME_LENGTH).toWellFormed().trim() : null;
+}
+
+function buildItem(entry) {
+  const { name, producer, style, description, collection, abv, price, section } = entry;
+  const known = identifyDrink({
+    name,
+    producer,
+    style,
+    description,
+    collection,
+    heading: section.title,
+  });
+  return {
+    name: truncateText(name),
+    producer: truncateText(producer ?? known.producer),
+    collection,
+    style: truncateText(style ?? known.style),
+    origin: known.origin,
+    abv,
+    price,
+    description: truncateText(description),
+    confidence: entry.confidence,
+  };
+}
+
+/** Keeps the first of the items that differ only in serving or price. */
+function removeDuplicates(items) {
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = [item.name, item.producer, item.style, item.collection]
+      .map((text) => buildNameKey(text ?? ''))
+      .join();
+    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
+  }
+  return [...itemsByKey.values()];
+}
+
+function buildItems(entries) {
+  const drinks = addConfidences(entries.map(assignFields)).filter(
+    (entry) => entry.confidence >= MIN_ITEM_CONFIDENCE,
+  );
+  if (!drinks.some((entry) => entry.confidence >= MIN_MENU_CONFIDENCE)) return [];
+  return removeDuplicates(addCollections(drinks).map(buildItem));
+}
+
+module.exports = { buildItems };

@@ -1,0 +1,100 @@
+// Decides which unmarked numbers are prices or item numbers, and which belong to a name.
+// "Mojito 12" and "Macallan 12" look alike, so the decision rests on the whole menu.
+const { findTerms } = require('../../knowledge');
+const { computeFraction, computeMedian } = require('../../text/statistics');
+const { parseAmounts } = require('./prices');
+
+const NUMBER = String.raw`\d{1,6}(?:[.,]\d)?`;
+const TRAILING_NUMBERS_PATTERN = new RegExp(
+  String.raw`(?<!\b(?:no|nr|batch|bin|cask|vol|edition|series|release)\.?|[#°º])(?: |(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
+  'iu',
+);
+const LEADING_NUMBER_PATTERN = /^\d{1,4} +(?=\D)/;
+const COMMON_AGES = new Set([3, 5, 7, 8, 10, 12, 14, 15, 16, 17, 18, 21, 23, 25, 30, 40]);
+const AGED_COLLECTIONS = ['Whisky', 'Spirits'];
+const YEAR_RANGE = { min: 1500, max: 2049 };
+const MIN_PRICED_FRACTION = 0.2;
+const MAX_PRICE_RATIO = 6;
+const MIN_NUMBERED_FRACTION = 0.25;
+const MIN_NUMBERED_COUNT = 3;
+
+function isYear(amount) {
+  return amount >= YEAR_RANGE.min && amount <= YEAR_RANGE.max && amount % 50 !== 0;
+}
+
+/** Returns `{ text, amount, mayBeAge }`, where `text` precedes the last number, or null. */
+function findTrailingNumber(text = '') {
+  const match = TRAILING_NUMBERS_PATTERN.exec(text);
+  if (!match) return null;
+  const [amount, ...otherAmounts] = parseAmounts(match[1]);
+  const terms = findTerms(text);
+  if (!amount || isYear(amount) || terms.some((term) => term.end > match.index + 1)) return null;
+  const isAgedDrink = terms.some(
+    (term) => term.kind === 'producer' && AGED_COLLECTIONS.includes(term.collection),
+  );
+  return {
+    text: text.slice(0, match.index),
+    amount,
+    isAgedDrink,
+    mayBeAge: COMMON_AGES.has(amount) && otherAmounts.length === 0,
+  };
+}
+
+function applyTrailingPrice(line, candidate) {
+  // In "Merlot 9 34" both numbers are prices.
+  const earlier = findTrailingNumber(candidate.text);
+  if (earlier && !earlier.isAgedDrink && earlier.amount < candidate.amount) {
+    return applyTrailingPrice(line, earlier);
+  }
+  return { ...line, texts: line.texts.with(-1, candidate.text), price: candidate.amount };
+}
+
+/** Returns a function that moves a line's last number into its `price`, where `lines` support it. */
+function createPriceResolver(lines) {
+  const candidatesByLine = new Map(
+    lines
+      .filter((line) => line.price === null && line.foldedPrice === null && !line.isTabular)
+      .map((line) => [line, findTrailingNumber(line.texts.at(-1))])
+      .filter(([line, candidate]) => candidate && line.endsInText),
+  );
+  const candidates = [...candidatesByLine.values()];
+  const amounts = [
+    ...lines.map((line) => line.price).filter(Boolean),
+    ...candidates.map(({ amount }) => amount),
+  ];
+  const typicalPrice = computeMedian(amounts);
+
+  // Aged drinks carry prices if one shows two numbers, or if their numbers are mostly no ages.
+  const agedCandidates = candidates.filter(({ isAgedDrink }) => isAgedDrink);
+  const areAgedDrinksPriced =
+    computeFraction(agedCandidates, ({ mayBeAge, text }) => !mayBeAge || /\d/.test(text)) >= 0.4;
+  const isAgeList = !areAgedDrinksPriced && agedCandidates.length > candidates.length / 2;
+  const hasBarePrices = amounts.length >= MIN_PRICED_FRACTION * lines.length;
+
+  return (line) => {
+    const candidate = candidatesByLine.get(line);
+    if (!candidate || !hasBarePrices) return line;
+    const { amount, isAgedDrink, mayBeAge } = candidate;
+    const isAge = isAgedDrink ? !areAgedDrinksPriced : isAgeList && mayBeAge;
+    const isOutlier = Math.max(amount / typicalPrice, typicalPrice / amount) > MAX_PRICE_RATIO;
+    const isUsualNotation = candidates.length > amounts.length / 2;
+    return isAge || (isOutlier && !isUsualNotation) ? line : applyTrailingPrice(line, candidate);
+  };
+}
+
+/** Returns a function that removes a line's leading number, if `lines` are a numbered list. */
+function createItemNumberResolver(lines) {
+  const isNumbered = (line) => LEADING_NUMBER_PATTERN.test(line.texts[0]);
+  const numbers = lines.filter(isNumbered).map((line) => parseInt(line.texts[0], 10));
+  const isNumberedList =
+    numbers.length >= Math.max(MIN_NUMBERED_COUNT, MIN_NUMBERED_FRACTION * lines.length) &&
+    numbers.some((number, index) => number + 1 === numbers[index + 1]);
+
+  return (line) => {
+    if (!isNumberedList || !isNumbered(line)) return line;
+    const text = line.texts[0].replace(LEADING_NUMBER_PATTERN, '');
+    return { ...line, texts: line.texts.with(0, text), hasListMarker: true };
+  };
+}
+
+module.exports = { createItemNumberResolver, createPriceResolver };

@@ -1,0 +1,41 @@
+// Measures whether a text is worded like a name or like a description.
+const { CONNECTORS, TASTING_WORDS } = require('../vocabulary');
+
+const CASED_WORD_PATTERN = /[\p{Lu}\p{Ll}][\p{L}\p{M}'’]*/gu;
+const LIST_SEPARATOR_PATTERN = /[,、،;+·•/]/g;
+// The reader lowers the case of some capitals, so upper case is judged by the majority.
+const MIN_UPPER_CASE_FRACTION = 0.7;
+const MIN_SENTENCE_WORDS = 5;
+const MAX_NAME_WORDS = 9;
+
+const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
+// The reader confuses "I" with "l", as in "lced", and no word starts with "l" and a consonant.
+const isCapitalized = (word) => /^(?:\p{Lu}|l[cmnrstP]|\p{L}['’]\p{Lu})/u.test(word);
+
+/** Returns 'upper', 'title', 'sentence', 'lower', or 'none' for a script without case. */
+function getLetterCase(text) {
+  const words = text.match(CASED_WORD_PATTERN);
+  if (!words) return 'none';
+  const letterCount = countMatches(text, /[\p{Lu}\p{Ll}]/gu);
+  if (countMatches(text, /\p{Lu}/gu) >= MIN_UPPER_CASE_FRACTION * letterCount) return 'upper';
+  if (!isCapitalized(words[0])) return 'lower';
+  const laterWords = words.slice(1).filter((word) => !CONNECTORS.hasPhrase(word));
+  return laterWords.filter(isCapitalized).length >= laterWords.length / 2 ? 'title' : 'sentence';
+}
+
+/** Returns whether `text` is a sentence or a list of ingredients. */
+function isProse(text) {
+  const wordCount = countMatches(text, CASED_WORD_PATTERN);
+  const separatorCount = countMatches(text, LIST_SEPARATOR_PATTERN);
+  if (wordCount > MAX_NAME_WORDS || separatorCount >= 2) return true;
+  if (!['sentence', 'lower'].includes(getLetterCase(text))) return false;
+  return wordCount >= MIN_SENTENCE_WORDS || separatorCount > 0 || TASTING_WORDS.occursIn(text);
+}
+
+/** Returns whether `text` stops in the middle of a phrase: "Blanc de", "Gin &", "lime,". */
+function endsMidPhrase(text) {
+  const lastWord = text.slice(text.lastIndexOf(' ') + 1);
+  return /[,&+-]$/.test(text) || (/^\p{Ll}+$/u.test(lastWord) && CONNECTORS.hasPhrase(lastWord));
+}
+
+module.exports = { endsMidPhrase, getLetterCase, isProse };

@@ -1,0 +1,74 @@
+// The word lists in data/, indexed for lookup regardless of case, accents and spaces.
+const { buildNameKey } = require('@aftersip/common/text');
+
+const foodPhrases = require('./data/foods.json');
+const wordLists = require('./data/words.json');
+
+// In these scripts a word can start at any character, so each character is a token.
+const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー\p{sc=Hang}\p{sc=Thai}]`;
+const WORD_PATTERN = new RegExp(
+  String.raw`${UNSPACED_CHARACTER}|(?:(?!${UNSPACED_CHARACTER})[\p{L}\p{M}])+`,
+  'gu',
+);
+const MAX_PHRASE_WORDS = 6;
+
+/** Returns the words of `text` as `{ key, start, end }`. Digits and punctuation are skipped. */
+function splitWords(text) {
+  return Array.from(text.matchAll(WORD_PATTERN), ({ 0: word, index }) => ({
+    key: buildNameKey(word),
+    start: index,
+    end: index + word.length,
+  }));
+}
+
+/** Returns the lookup keys of a data file's `{ language: 'phrase, phrase' }` record. */
+function listPhraseKeys(phrasesByLanguage) {
+  return Object.values(phrasesByLanguage).flatMap((list) => list.split(',').map(buildNameKey));
+}
+
+/** Returns the words of `text` that lie outside all of `spans`. */
+function listUncoveredWords(text, spans) {
+  return splitWords(text).filter(
+    (word) => !spans.some(({ start, end }) => start <= word.start && word.end <= end),
+  );
+}
+
+function createVocabulary(phraseKeys) {
+  const keys = new Set(phraseKeys);
+
+  /** Returns `{ key, start, end }` of every phrase in `text`, in order of `start`. */
+  function findPhrases(text) {
+    const words = splitWords(text);
+    return words.flatMap(({ start }, index) => {
+      let key = '';
+      return words.slice(index, index + MAX_PHRASE_WORDS).flatMap((word) => {
+        key += word.key;
+        return keys.has(key) ? [{ key, start, end: word.end }] : [];
+      });
+    });
+  }
+
+  return {
+    keys,
+    findPhrases,
+    hasPhrase: (phrase) => keys.has(buildNameKey(phrase)),
+    occursIn: (text) => findPhrases(text).length > 0,
+  };
+}
+
+const addPluralKeys = (keys) => keys.flatMap((key) => [key, `${key}s`]);
+
+module.exports = {
+  COMPANIES: createVocabulary(listPhraseKeys(wordLists.companies)),
+  CONNECTORS: createVocabulary(listPhraseKeys(wordLists.connectors)),
+  EXTRAS: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.extras))),
+  FOODS: createVocabulary(addPluralKeys(listPhraseKeys(foodPhrases))),
+  NOTICES: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.notices))),
+  SERVINGS: createVocabulary(listPhraseKeys(wordLists.servings)),
+  STYLE_QUALIFIERS: createVocabulary(listPhraseKeys(wordLists.styleQualifiers)),
+  TASTING_WORDS: createVocabulary(listPhraseKeys(wordLists.tastingWords)),
+  createVocabulary,
+  listPhraseKeys,
+  listUncoveredWords,
+  splitWords,
+};

@@ -1,0 +1,53 @@
+// POST /pick: recommends a drink from a photographed or pasted menu.
+const { MAX_MENU_TEXT_LENGTH } = require('@aftersip/common/limits');
+const { pickRequestSchema } = require('@aftersip/common/schemas');
+const { Router } = require('express');
+
+const { ApiError } = require('../lib/errors');
+const { parseMenuPage, parseMenuText } = require('../lib/menu');
+const { validatePhoto } = require('../lib/photo');
+const { rankMenu } = require('../lib/ranking');
+const { attachAbortSignal } = require('../middleware/abortSignal');
+const { parseDatedInput, requireInstallId } = require('../middleware/validation');
+
+const MAX_ALTERNATIVES = 2;
+
+async function validateMenu({ photo, menuText }) {
+  if (Boolean(photo) === Boolean(menuText)) {
+    throw new ApiError('invalid_request', 'photo, menuText: Expected exactly one of the two');
+  }
+  if ([...menuText].length > MAX_MENU_TEXT_LENGTH) {
+    throw new ApiError('too_large', `menuText: Exceeds ${MAX_MENU_TEXT_LENGTH} characters`);
+  }
+  if (photo) await validatePhoto(photo);
+}
+
+function createPickRouter({ parseUpload, quota, reader, getNow }) {
+  async function pickFromMenu({ photo, menuText, context, mode }, signal) {
+    const items = photo
+      ? parseMenuPage(await reader.readText(photo, { kind: 'menu', signal }))
+      : parseMenuText(menuText);
+    if (items.length === 0) throw new ApiError('no_menu_found', 'No drinks menu was found');
+
+    const picks = rankMenu({ items, context, mode });
+    return {
+      choice: picks[0],
+      alternatives: picks.slice(1, 1 + MAX_ALTERNATIVES),
+      menuItems: picks.map(({ reason, ...item }) => item),
+    };
+  }
+
+  async function handlePick(req, res) {
+    const { installId, signal } = res.locals;
+    const { localDate, ...fields } = parseDatedInput(pickRequestSchema, req.body, getNow());
+    const input = { ...fields, photo: req.file?.buffer };
+    await validateMenu(input);
+
+    const request = { feature: 'pick', installId, localDate, signal };
+    res.json(await quota.runMetered(request, () => pickFromMenu(input, signal)));
+  }
+
+  return Router().post('/pick', requireInstallId, attachAbortSignal, parseUpload, handlePick);
+}
+
+module.exports = { createPickRouter };

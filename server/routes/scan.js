@@ -1,0 +1,32 @@
+// POST /scan: identifies a drink from a photo of its label.
+const { datedRequestSchema } = require('@aftersip/common/schemas');
+const { Router } = require('express');
+
+const { ApiError } = require('../lib/errors');
+const { parseLabel } = require('../lib/label');
+const { validatePhoto } = require('../lib/photo');
+const { attachAbortSignal } = require('../middleware/abortSignal');
+const { parseDatedInput, requireInstallId } = require('../middleware/validation');
+
+function createScanRouter({ parseUpload, quota, reader, getNow }) {
+  async function identifyLabel(photo, signal) {
+    const drink = parseLabel(await reader.readText(photo, { kind: 'label', signal }));
+    if (!drink) throw new ApiError('no_drink_found', 'No drink was found in the photo');
+    return { drink };
+  }
+
+  async function handleScan(req, res) {
+    const { installId, signal } = res.locals;
+    const { localDate } = parseDatedInput(datedRequestSchema, req.body, getNow());
+    const photo = req.file?.buffer;
+    if (!photo) throw new ApiError('invalid_request', 'photo: Expected a file');
+    await validatePhoto(photo);
+
+    const request = { feature: 'scan', installId, localDate, signal };
+    res.json(await quota.runMetered(request, () => identifyLabel(photo, signal)));
+  }
+
+  return Router().post('/scan', requireInstallId, attachAbortSignal, parseUpload, handleScan);
+}
+
+module.exports = { createScanRouter };

@@ -1,52 +1,73 @@
 // Derives the attributes by which drinks are compared: lineage, flavour traits and ingredients.
 const { getOriginLineage, getStyle, getStyleLineage } = require('./catalog');
-const { resolveDrink } = require('./identifyDrink');
+const { findAge } = require('./findAge');
+const { matchRemainingText, resolveDrink } = require('./identifyDrink');
 const { matchIngredients } = require('./terms');
 
 function removeDuplicates(values) {
   return [...new Set(values)];
 }
 
-/** Returns the styles that a cocktail is mixed from, by its printed and its classic recipe. */
-function listBaseStyles({ collection, style, termMatches }) {
-  if (collection !== 'Cocktails') return [];
-  const names = [...termMatches.map(({ entry }) => entry.style), ...(style?.ingredients ?? [])];
-  return removeDuplicates(names)
-    .map(getStyle)
-    .filter((base) => base && base.collection !== 'Cocktails' && !base.isSoftDrink);
+function listMentionedStyles({ termMatches }) {
+  return termMatches.map(({ entry }) => entry.style).filter(Boolean);
 }
 
-/** Returns what is known of `drink` (the argument of `identifyDrink`) for ranking. */
-function describeDrink(drink) {
-  const resolved = resolveDrink(drink);
-  const { collection, style, producer, origin, region, descriptors } = resolved;
-  const text = [drink.name, drink.style, drink.description].filter(Boolean).join('\n');
-  const printedIngredients = matchIngredients(text)
-    .filter((match) => match.isExact)
-    .map(({ entry }) => entry);
-  const baseStyles = listBaseStyles(resolved);
+/** Returns the styles that a cocktail is mixed from, by its printed and its classic recipe. */
+function listBaseStyles(resolved) {
+  if (resolved.collection !== 'Cocktails') return [];
+  return [...listMentionedStyles(resolved), ...(resolved.style?.ingredients ?? [])]
+    .map(getStyle)
+    .filter((style) => style && style.collection !== 'Cocktails' && !style.isSoftDrink);
+}
 
+function listTraits({ producer, region, style, descriptors }, ingredients) {
   // The most specific source wins: an unpeated Islay distillery is not smoky like its region.
   const mainSource = [producer, region, style].find((entry) => entry?.traits.length > 0);
-  const traitSources = [mainSource, baseStyles[0], ...descriptors, ...printedIngredients];
+  const traits = [mainSource, ...descriptors, ...ingredients].flatMap(
+    (entry) => entry?.traits ?? [],
+  );
+  const excludedTraits = descriptors.flatMap((entry) => entry.excludedTraits ?? []);
+  return removeDuplicates(traits).filter((trait) => !excludedTraits.includes(trait));
+}
+
+function sumPriors({ style, region, producer, descriptors }) {
+  return [style, region, producer, ...descriptors].reduce(
+    (total, entry) => total + (entry?.prior ?? 0),
+    0,
+  );
+}
+
+/**
+ * Returns the attributes of `drink`, which has the fields that `identifyDrink` takes. `styles` and
+ * `origins` run from narrow to broad. `closeStyles` are the styles within the drink's family, and
+ * `mentionedStyles` are all that its text names, in any collection.
+ */
+function describeDrink(drink) {
+  const resolved = resolveDrink(drink);
+  const { collection, style, producer, origin, descriptors } = resolved;
+  const styles = style ? removeDuplicates(getStyleLineage(style.name)) : [];
+  const baseStyles = listBaseStyles(resolved);
+  const printedIngredients = matchRemainingText(drink, resolved.matches, matchIngredients)
+    .filter((match) => match.isExact)
+    .map(({ entry }) => entry);
 
   return {
     collection,
     producer: producer?.name ?? null,
     family: style?.family ?? null,
-    styles: style ? removeDuplicates(getStyleLineage(style.name)) : [],
+    styles,
+    closeStyles: styles.filter((name) => getStyle(name).family === style.family),
+    mentionedStyles: [...styles, ...listMentionedStyles(resolved).flatMap(getStyleLineage)],
     origins: origin ? getOriginLineage(origin) : [],
     descriptors: descriptors.map((entry) => entry.name),
-    traits: removeDuplicates(traitSources.flatMap((entry) => entry?.traits ?? [])),
+    traits: listTraits(resolved, [...baseStyles.slice(0, 1), ...printedIngredients]),
     ingredients: removeDuplicates([
       ...baseStyles.map((base) => base.family),
       ...(style?.ingredients ?? []).filter((name) => !getStyle(name)),
       ...printedIngredients.map((entry) => entry.name),
     ]),
-    prior: [style, region, producer, ...descriptors].reduce(
-      (total, entry) => total + (entry?.prior ?? 0),
-      0,
-    ),
+    age: findAge(drink.name, resolved),
+    prior: sumPriors(resolved),
     isClassic: style?.isClassic ?? false,
     isSoftDrink: style?.isSoftDrink ?? false,
   };

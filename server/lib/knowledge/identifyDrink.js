@@ -10,7 +10,12 @@ const TEXT_FIELDS = ['style', 'producer', 'name', 'description', 'heading'];
 
 function matchFields(drink, findMatches) {
   return TEXT_FIELDS.flatMap((field) =>
-    findMatches(drink[field] ?? '').map((match) => ({ ...match, field })),
+    findMatches(drink[field] ?? '').map((match) => ({
+      ...match,
+      field,
+      // "Port" in the style field is certainly a style, and likewise for a producer.
+      isAmbiguous: match.isAmbiguous && match.entry.kind !== field,
+    })),
   );
 }
 
@@ -18,16 +23,20 @@ function isOverlapping(left, right) {
   return left.field === right.field && left.start < right.end && right.start < left.end;
 }
 
+/** Applies `findMatches` to the descriptive text of `drink` that `matches` do not cover. */
+function matchRemainingText(drink, matches, findMatches) {
+  return matchFields({ ...drink, producer: null }, findMatches).filter(
+    (candidate) => !matches.some((match) => isOverlapping(match, candidate)),
+  );
+}
+
 /** Returns the matches that apply to a drink of `collection`, its short names included. */
 function selectMatches(drink, termMatches, collection) {
   const matches = termMatches.filter(
     ({ entry }) => !entry.collection || entry.collection === collection,
   );
-  const shortNameMatches = matchFields(drink, (text) => matchShortNames(text, collection)).filter(
-    (shortName) =>
-      shortName.field !== 'producer' && !matches.some((match) => isOverlapping(match, shortName)),
-  );
-  return [...matches, ...shortNameMatches];
+  const findShortNames = (text) => matchShortNames(text, collection);
+  return [...matches, ...matchRemainingText(drink, matches, findShortNames)];
 }
 
 function listEntries(matches, kind) {
@@ -70,7 +79,7 @@ function resolveDrink(drink) {
   const region = regions.find((entry) => entry.origin === origin);
   const descriptors = [...new Set(listEntries(matches, 'descriptor'))];
 
-  return { collection, style, producer, origin, region, descriptors, termMatches };
+  return { collection, style, producer, origin, region, descriptors, matches, termMatches };
 }
 
 /**
@@ -87,4 +96,4 @@ function identifyDrink(drink) {
   };
 }
 
-module.exports = { identifyDrink, resolveDrink };
+module.exports = { identifyDrink, matchRemainingText, resolveDrink };

@@ -9,7 +9,9 @@ const MAX_KEY_LENGTH = 36;
 
 // Short keys arise by chance across words ("a le") and inside them ("important").
 const MIN_SPLIT_KEY_LENGTH = 7;
-const MIN_EMBEDDED_KEY_LENGTH = 6;
+const MIN_EMBEDDED_KEY_LENGTH = 5;
+const MIN_DISTINCTIVE_KEY_LENGTH = 8;
+const MIN_JOINED_WORD_LENGTH = 4;
 
 const AMBIGUOUS_KEYS = new Set(ambiguousSpellings.map((text) => joinTokenKeys(splitTokens(text))));
 const EVERYDAY_WORDS = new Set(everydayWords);
@@ -75,10 +77,19 @@ function matchLongestSpan(index, spans) {
   return null;
 }
 
-function findLongestPrefix(index, key) {
-  for (let length = key.length; length >= MIN_EMBEDDED_KEY_LENGTH; length -= 1) {
-    const spelling = index.findExact(key.slice(0, length));
-    if (spelling && !AMBIGUOUS_KEYS.has(spelling.key)) return spelling;
+/** A short key counts only at one end of `tokenKey`, with room for another word beside it. */
+function isPlausibleEmbedding(tokenKey, offset, length) {
+  if (length >= MIN_DISTINCTIVE_KEY_LENGTH) return true;
+  const isAtEdge = offset === 0 || offset + length === tokenKey.length;
+  return isAtEdge && tokenKey.length - length >= MIN_JOINED_WORD_LENGTH;
+}
+
+function findEmbeddedSpelling(index, tokenKey, offset) {
+  const maxLength = Math.min(MAX_KEY_LENGTH, tokenKey.length - offset);
+  for (let length = maxLength; length >= MIN_EMBEDDED_KEY_LENGTH; length -= 1) {
+    const spelling = index.findExact(tokenKey.slice(offset, offset + length));
+    if (!spelling || AMBIGUOUS_KEYS.has(spelling.key)) continue;
+    if (isPlausibleEmbedding(tokenKey, offset, length)) return spelling;
   }
   return null;
 }
@@ -89,7 +100,7 @@ function matchInsideToken(index, token) {
   const matches = [];
   let offset = 0;
   while (offset + MIN_EMBEDDED_KEY_LENGTH <= token.end - token.start) {
-    const spelling = findLongestPrefix(index, token.key.slice(offset, offset + MAX_KEY_LENGTH));
+    const spelling = findEmbeddedSpelling(index, token.key, offset);
     if (spelling) {
       // Folding can lengthen a token (ß becomes ss), so `end` is clamped to the token.
       const end = Math.min(token.start + offset + spelling.key.length, token.end);

@@ -4,17 +4,23 @@ const { distance } = require('fastest-levenshtein');
 const { joinTokenKeys, splitTokens } = require('./tokens');
 
 const MIN_LOOKALIKE_LENGTH = 3;
-const MIN_ONE_EDIT_LENGTH = 7;
+const MIN_LOOSE_LOOKALIKE_LENGTH = 6;
+const MIN_ONE_EDIT_LENGTH = 8;
 const MIN_TWO_EDIT_LENGTH = 14;
 
 // One edit leaves the prefix or the suffix intact, so only spellings that share one are compared.
-const AFFIX_LENGTH = 3;
+const AFFIX_LENGTH = 4;
 
-const LOOKALIKE_GLYPHS = { 0: 'o', 1: 'l', i: 'l', 5: 's', rn: 'm', vv: 'w' };
-const LOOKALIKE_PATTERN = new RegExp(Object.keys(LOOKALIKE_GLYPHS).join('|'), 'g');
-
+/** Returns a key that is equal for words that OCR confuses. Long words tolerate more. */
 function mergeLookalikes(key) {
-  return key.replace(LOOKALIKE_PATTERN, (glyph) => LOOKALIKE_GLYPHS[glyph]);
+  const merged = key.replace(/[i1]/g, 'l').replaceAll('0', 'o').replaceAll('5', 's');
+  if (key.length < MIN_LOOSE_LOOKALIKE_LENGTH) return merged;
+  return merged
+    .replaceAll('rn', 'm')
+    .replaceAll('vv', 'w')
+    .replaceAll('c', 'e')
+    .replaceAll('q', 'g')
+    .replace(/[vy]/g, 'u');
 }
 
 function getAffixes(key) {

@@ -1,27 +1,37 @@
-// Orders a menu for one user by the ratings that they gave to drinks of the same style.
-const { describeDrink } = require('../knowledge');
+// Ranks a menu for one user and gives a reason for every item; see docs/ranking.md.
+const { findLoggedDrink, findNewCollection, findNewStyle } = require('./history');
+const { orderCandidates } = require('./order');
+const { buildProfile } = require('./profile');
+const { explainCandidate } = require('./reasons');
 
-const NEUTRAL_RATING = 6;
-
-function scoreItem(item, history, mode) {
-  const { styles, isClassic } = describeDrink(item);
-  const [style] = styles;
-  const match = history.find((drink) => style && drink.styles.includes(style));
-  if (mode === 'new' && style && !match) return { score: 1, reason: { code: 'new_style', style } };
-  if (mode === 'new' || !match?.averageRating) {
-    return { score: 0, reason: { code: isClassic ? 'classic' : 'no_history' } };
-  }
-  const reason = { code: 'same_style', style, drink: match.name, rating: match.averageRating };
-  return { score: match.averageRating - NEUTRAL_RATING, reason };
+function buildCandidate(item, history, mode) {
+  const candidate = {
+    item,
+    loggedDrink: findLoggedDrink(item, history),
+    newCollection: findNewCollection(item, history),
+    newStyle: findNewStyle(item, history),
+  };
+  return { ...candidate, reason: explainCandidate(candidate, history, mode) };
 }
 
-/** Returns every item as a pick with a reason, best first. */
+function formatPick({ item, reason }) {
+  const {
+    name,
+    collection,
+    producer = null,
+    style = null,
+    origin = null,
+    abv = null,
+    price = null,
+  } = item.source;
+  return { name, producer, collection, style, origin, abv, price, reason };
+}
+
+/** Returns every one of `items` as a pick, best first. `mode` is 'solid' or 'new'. */
 function rankMenu({ items, context, mode }) {
-  const history = context.map((drink) => ({ ...drink, ...describeDrink(drink) }));
-  return items
-    .map((item) => ({ item, ...scoreItem(item, history, mode) }))
-    .sort((left, right) => right.score - left.score)
-    .map(({ item: { description, confidence, ...fields }, reason }) => ({ ...fields, reason }));
+  const history = context.map(buildProfile);
+  const candidates = items.map((item) => buildCandidate(buildProfile(item), history, mode));
+  return orderCandidates(candidates, history, mode).map(formatPick);
 }
 
 module.exports = { rankMenu };

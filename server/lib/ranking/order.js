@@ -1,0 +1,74 @@
+// Orders the candidates of a menu: first by the rules that always hold, then by score.
+const { isRated, isRatedLow } = require('./ratingScale');
+const { relateByCloseStyle } = require('./relations');
+const { trainTasteModel } = require('./tasteModel');
+
+// No score lifts a candidate above one in an earlier tier.
+const TIERS = { novel: 0, regular: 1, softDrink: 2, excluded: 3 };
+
+// Adjustments to the predicted score, in standard deviations of the user's ratings.
+const CLASSIC_BONUS = 0.1;
+const NO_EVIDENCE_PENALTY = 0.3;
+const UNRECOGNIZED_PENALTY = 0.1;
+const ZERO_CONFIDENCE_PENALTY = 1;
+const STYLE_VARIANT_PENALTY = 1;
+
+function selectTier({ item, loggedDrink, newStyle, newCollection }, history, mode) {
+  if (loggedDrink && (mode === 'new' || isRatedLow(loggedDrink))) return TIERS.excluded;
+  if (item.isSoftDrink && !hasOnlySoftDrinks(history)) return TIERS.softDrink;
+  return mode === 'new' && (newStyle || newCollection) ? TIERS.novel : TIERS.regular;
+}
+
+function hasOnlySoftDrinks(history) {
+  return history.length > 0 && history.every((drink) => drink.isSoftDrink);
+}
+
+/** Where no rating bears on `item`, a classic beats a known drink, which beats an unknown line. */
+function scoreRecognition(item) {
+  if (item.isClassic) return CLASSIC_BONUS;
+  return item.styleKey || item.producerKey ? 0 : -UNRECOGNIZED_PENALTY;
+}
+
+function computeScore({ item, loggedDrink, newStyle, reason }, history, mode, model) {
+  let score =
+    loggedDrink && isRated(loggedDrink)
+      ? model.standardizeRating(loggedDrink.rating)
+      : model.predictScore(item);
+  score -= ZERO_CONFIDENCE_PENALTY * (1 - (item.source.confidence ?? 1));
+
+  const hasEvidence = 'drink' in reason;
+  if (!hasEvidence) score += scoreRecognition(item);
+  if (mode === 'solid' && !hasEvidence) score -= NO_EVIDENCE_PENALTY;
+
+  // A session IPA is barely new to someone who drinks IPA.
+  const isVariant =
+    mode === 'new' && newStyle && history.some((drink) => relateByCloseStyle(item, drink));
+  return isVariant ? score - STYLE_VARIANT_PENALTY : score;
+}
+
+/** A menu can list one drink several times, such as by the glass and by the bottle. */
+function moveRepeatsLast(candidates) {
+  const firstByKey = new Map();
+  const repeats = [];
+  for (const candidate of candidates) {
+    const key = `${candidate.item.producerKey}:${candidate.item.nameKey}`;
+    if (firstByKey.has(key)) repeats.push(candidate);
+    else firstByKey.set(key, candidate);
+  }
+  return [...firstByKey.values(), ...repeats];
+}
+
+/** Returns `candidates`, best first. Ties keep the order of the menu. */
+function orderCandidates(candidates, history, mode) {
+  const model = trainTasteModel(history.filter(isRated));
+  const sortedCandidates = candidates
+    .map((candidate) => ({
+      ...candidate,
+      tier: selectTier(candidate, history, mode),
+      score: computeScore(candidate, history, mode, model),
+    }))
+    .sort((left, right) => left.tier - right.tier || right.score - left.score);
+  return moveRepeatsLast(sortedCandidates);
+}
+
+module.exports = { orderCandidates };

@@ -1,0 +1,38 @@
+// Interprets ratings on the user's own scale: a 7 is praise from one user and not from another.
+
+const NEUTRAL_RATING = 6.5;
+const MIN_ACCEPTABLE_RATING = 6;
+const MIN_LIKED_RATING = 7;
+
+// The mean and the variance start from these pseudo-observations, so that a single 9 is above the
+// user's mean and a single 3 is below it.
+const NEUTRAL_RATING_COUNT = 2;
+const DEFAULT_VARIANCE = 1;
+
+function sumValues(values) {
+  return values.reduce((total, value) => total + value, 0);
+}
+
+/** Returns a function from a rating to its standard score among `ratings`. */
+function createStandardizer(ratings) {
+  const mean =
+    (sumValues(ratings) + NEUTRAL_RATING * NEUTRAL_RATING_COUNT) /
+    (ratings.length + NEUTRAL_RATING_COUNT);
+  const squaredDeviations = ratings.map((rating) => (rating - mean) ** 2);
+  const variance = (sumValues(squaredDeviations) + DEFAULT_VARIANCE) / (ratings.length + 1);
+  return (rating) => (rating - mean) / Math.sqrt(variance);
+}
+
+function isRated({ rating }) {
+  return rating !== null;
+}
+
+function isLiked(profile) {
+  return isRated(profile) && profile.rating >= MIN_LIKED_RATING;
+}
+
+function isRatedLow(profile) {
+  return isRated(profile) && profile.rating < MIN_ACCEPTABLE_RATING;
+}
+
+module.exports = { createStandardizer, isLiked, isRated, isRatedLow };

@@ -1,24 +1,27 @@
 // Turns the text read from a label into the fields of a drink. See docs/labels.md.
-const { inferAttributes } = require('./attributes');
-const { buildBlocks } = require('./blocks');
-const { isPlausibleAbv, selectCollection } = require('./collection');
-const { formatName } = require('./formatting');
-const { buildLines } = require('./lines');
-const { correctText } = require('./misreadings');
-const { composeName } = require('./name');
-const { readNumbers } = require('./numbers');
-const { selectProducer } = require('./producer');
-const { rankByProminence } = require('./prominence');
-const { classifyLine } = require('./roles');
-const { selectTitles } = require('./titles');
+const { inferAttributes } = require('./fields/attributes');
+const { isPlausibleAbv, selectCollection } = require('./fields/collection');
+const { hasDrinkEvidence } = require('./fields/evidence');
+const { formatName } = require('./fields/formatting');
+const { composeName } = require('./fields/name');
+const { readNumbers } = require('./fields/numbers');
+const { selectProducer } = require('./fields/producer');
+const { listVotes } = require('./fields/votes');
+const { buildBlocks } = require('./layout/blocks');
+const { buildLines } = require('./layout/lines');
+const { rankByProminence } = require('./layout/prominence');
+const { classifyLine } = require('./layout/roles');
+const { selectTitles } = require('./layout/titles');
+const { correctText } = require('./vocabulary/misreadings');
 
 /** Returns `{ collection, numbers, blocks, titles }`, or null if `page` shows no drink. */
 function analyzeLabel(page) {
   const lines = buildLines(page);
   const numbers = readNumbers(lines);
   const rankedBlocks = rankByProminence(buildBlocks(lines), page.width);
-  const collection = selectCollection(rankedBlocks, numbers);
-  if (!collection) return null;
+  const votes = listVotes(rankedBlocks);
+  if (!hasDrinkEvidence(rankedBlocks, votes, numbers)) return null;
+  const collection = selectCollection(votes, numbers);
 
   // Within one collection, looser matches are safe and words such as "Blonde" become styles.
   const blocks = rankedBlocks.map((block) =>

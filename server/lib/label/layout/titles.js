@@ -1,7 +1,7 @@
 // Selects the proper names on a label that are large and clear enough to use.
-const { isSameReading } = require('./misreadings');
+const { isSameReading } = require('../vocabulary/misreadings');
 const { DESIGNATION_KINDS } = require('./roles');
-const { isDistinctiveWord, splitWords } = require('./words');
+const { isDistinctiveWord, splitWords } = require('../vocabulary/words');
 
 const MIN_TITLE_PROMINENCE = 0.22;
 const MIN_TITLE_CONFIDENCE = 0.75;

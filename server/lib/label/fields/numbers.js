@@ -1,5 +1,5 @@
 // Reads a label's numbers (ABV, contents, vintage, age) and removes them from its text.
-const { findAbv } = require('../text/abv');
+const { findAbv } = require('../../text/abv');
 
 const VOLUME_PATTERN =
   /(?<![\d.,])\d[\dO]{0,3}(?:[.,]\d{1,3})? ?(?:[mc][l1i]|l|lt|lit(?:re|er|ro)s?|f[l1i]\.? ?[o0]z|pint)\.? ?[e℮]?(?!\p{L})/giu;
@@ -20,7 +20,14 @@ const AGE_PATTERN = new RegExp(
   String.raw`(?:aged\s?)?(?<!\d|over\s)(\d{1,2})[\s-]?(?:aged\s)?(${AGE_UNIT})(?:[\s-]?(?:old|d'[aâ]ge|alt))?(?!\p{L})`,
   'giu',
 );
-const BARE_AGE_PATTERN = /^(?:aged ?)?(1[0-8]|2[015]|30)$/im;
+const BARE_AGE_PATTERN = /^(?:aged ?)?(1[0-8]|2[015]|30)$/i;
+const BARE_NUMBER_PATTERN = /^([1-9]\d{1,3})$/;
+
+// Shares of the largest font size from which a number without a unit belongs to the name.
+const MIN_BARE_AGE_SIZE = 0.4;
+const MIN_BARE_NUMBER_SIZE = 1;
+
+const PRICE_PATTERN = /(?:[$€£] ?\d{1,3}|\d[.,]\d\d ?[€$]?)$/gm;
 
 function findLabelAbv(lines) {
   // Percentages that share their line with other percentages are the parts of a blend.
@@ -40,14 +47,20 @@ function findVintage(text) {
   return match?.[0] ?? null;
 }
 
-function findAge(text) {
+function findBareNumber(lines, pattern, minRelativeSize) {
+  const minFontSize = minRelativeSize * Math.max(...lines.map((line) => line.fontSize));
+  const line = lines.find(({ text, fontSize }) => fontSize >= minFontSize && pattern.test(text));
+  return line ? pattern.exec(line.text)[1] : null;
+}
+
+function findAgeStatement(text) {
   const [match] = text.matchAll(AGE_PATTERN);
-  if (!match) return BARE_AGE_PATTERN.exec(text)?.[1] ?? null;
+  if (!match) return null;
   const [, yearCount, unit] = match;
   return `${yearCount} ${/^y/i.test(unit) ? 'Years' : unit.replace(/anos/i, 'Años')}`;
 }
 
-/** Returns the numbers in `lines`. `vintage` and `age` are text for the name, or null. */
+/** Returns the numbers in `lines`. `vintage`, `age` and `nameNumber` are strings or null. */
 function readNumbers(lines) {
   const text = lines.map((line) => line.text).join('\n');
   const abvMatch = findLabelAbv(lines);
@@ -58,7 +71,9 @@ function readNumbers(lines) {
     hasVolume: volumes.length > 0,
     hasBottleSize: volumes.some((volume) => BOTTLE_SIZE_PATTERN.test(volume)),
     vintage: findVintage(text),
-    age: findAge(text),
+    age: findAgeStatement(text) ?? findBareNumber(lines, BARE_AGE_PATTERN, MIN_BARE_AGE_SIZE),
+    nameNumber: findBareNumber(lines, BARE_NUMBER_PATTERN, MIN_BARE_NUMBER_SIZE),
+    priceCount: text.match(PRICE_PATTERN)?.length ?? 0,
   };
 }
 

@@ -1,7 +1,7 @@
 // Finds who made the drink: a known brand, a name with a marker, or a title by its position.
-const { findSpanOfKind } = require('./spans');
-const { removeDesignation } = require('./titles');
-const { isDistinctiveWord, splitWords } = require('./words');
+const { findSpanOfKind } = require('../vocabulary/spans');
+const { removeDesignation } = require('../layout/titles');
+const { hasListedWord, isDistinctiveWord, splitWords } = require('../vocabulary/words');
 
 // Added to the prominence of a candidate's block.
 const KNOWN_BRAND_BONUS = 0.6;
@@ -11,6 +11,7 @@ const MIN_MARKED_NAME_CONFIDENCE = 0.8;
 const MAX_MARKED_NAME_WORD_COUNT = 6;
 const NAME_END_KINDS = ['legalForm', 'boilerplate', 'credit', 'importer'];
 const NAME_END_PATTERN = /[,，;•·|(]| [-–] |\d{3}/;
+const PRODUCT_KINDS = ['style', 'qualifier', 'descriptor'];
 const BYLINE_PATTERN = /^(?:by|par) /i;
 
 function findKnownBrand(block, collection) {
@@ -22,7 +23,8 @@ function findKnownBrand(block, collection) {
   );
   if (!span) return null;
   const bonus = span.collection === collection ? KNOWN_BRAND_BONUS : 0;
-  const brand = block.text.slice(span.start, span.end);
+  const isWholeTitle = block.role === 'title' && !findSpanOfKind(block, ['producerSuffix']);
+  const brand = isWholeTitle ? block.text : span.name;
   return { text: span.name, brand, block, score: block.prominence + bonus };
 }
 
@@ -57,23 +59,26 @@ function isSignature(title, mainTitle, blocks) {
   );
 }
 
+/** Returns 1 for a title that reads as a person, -1 for one that reads as a product, or else 0. */
+function countProducerCues(title) {
+  if (findSpanOfKind(title, PRODUCT_KINDS) || hasListedWord(title.text, 'productWords')) return -1;
+  return BYLINE_PATTERN.test(title.text) || hasListedWord(title.text, 'givenNames') ? 1 : 0;
+}
+
 function selectTitleByPosition({ titles, blocks, collection }) {
   const candidates = titles.filter((title) => !findSpanOfKind(title, ['cuveePrefix']));
   const [mainTitle, secondTitle] = candidates;
   if (!secondTitle) return mainTitle;
 
-  const [isMainAProduct, isSecondAProduct] = candidates.map((title) =>
-    Boolean(findSpanOfKind(title, ['style'])),
-  );
-  if (isMainAProduct !== isSecondAProduct) return isMainAProduct ? secondTitle : mainTitle;
-  if (BYLINE_PATTERN.test(secondTitle.text)) return secondTitle;
+  const cueDifference = countProducerCues(secondTitle) - countProducerCues(mainTitle);
+  if (cueDifference !== 0) return cueDifference > 0 ? secondTitle : mainTitle;
   if (collection === 'Wine' && isSignature(secondTitle, mainTitle, blocks)) return secondTitle;
   return secondTitle.top < mainTitle.top ? secondTitle : mainTitle;
 }
 
 /**
  * Returns `{ text, brand, block }`, or null. `text` is the producer in full ("Tern Brewing Co"),
- * and `brand` is the part that belongs in a drink's name ("Tern").
+ * and `brand` is what its block gives to the drink's name ("Tern", or "Tern Pale Ale").
  */
 function selectProducer(label) {
   const [bestCandidate] = label.blocks
@@ -85,8 +90,8 @@ function selectProducer(label) {
 
   const block = selectTitleByPosition(label);
   if (!block) return null;
-  const text = removeDesignation(block).replace(BYLINE_PATTERN, '');
-  return { text, brand: text, block };
+  const removeByline = (text) => text.replace(BYLINE_PATTERN, '');
+  return { text: removeByline(removeDesignation(block)), brand: removeByline(block.text), block };
 }
 
 module.exports = { selectProducer };

@@ -1,5 +1,5 @@
 // Joins the reader's boxes into lines of text, and estimates the size of their lettering.
-const { measureBoxes } = require('../text/geometry');
+const { measureBoxes } = require('../../text/geometry');
 
 const MIN_CONFIDENCE = 0.6;
 
@@ -14,8 +14,8 @@ const MAX_ASPECT_RATIO = 2.4;
 
 // Distances are in multiples of the smaller font size.
 const MAX_WORD_GAP = 0.9;
-const MAX_BASELINE_OFFSET = 0.5;
-const MAX_SIZE_RATIO_IN_LINE = 1.6;
+const MAX_BASELINE_OFFSET = 0.6;
+const MAX_SIZE_RATIO_IN_LINE = 1.8;
 
 const DECORATION_PATTERN = /[®™©"“”*_~=#<>[\]{}\p{C}]/gu;
 
@@ -47,6 +47,7 @@ function mergeLines(first, second) {
     text: `${first.text} ${second.text}`,
     confidence: first.confidence * firstShare + second.confidence * (1 - firstShare),
     fontSize: Math.max(first.fontSize, second.fontSize),
+    slope: firstShare > 1 / 2 ? first.slope : second.slope,
     left: Math.min(first.left, second.left),
     right: Math.max(first.right, second.right),
     top: Math.min(first.top, second.top),

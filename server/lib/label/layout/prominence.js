@@ -3,9 +3,15 @@
 // Text at the left or right edge is likely to belong to the next bottle on the shelf.
 const EDGE_PENALTY = 0.7;
 
-function computeVisualWeight({ fontSize, confidence, left, right }, pageWidth) {
+// Text at an angle to the rest runs round a seal or a border, where mottoes are printed.
+const MAX_LEVEL_SLOPE = 0.2;
+const SLANTED_FACTOR = 0.6;
+
+function computeVisualWeight({ fontSize, confidence, left, right, slope }, pageWidth) {
   const offsetFromCenter = Math.min(Math.abs((left + right) / pageWidth - 1), 1);
-  return fontSize * confidence ** 2 * (1 - EDGE_PENALTY * offsetFromCenter ** 2);
+  const positionFactor = 1 - EDGE_PENALTY * offsetFromCenter ** 2;
+  const slopeFactor = Math.abs(slope ?? 0) > MAX_LEVEL_SLOPE ? SLANTED_FACTOR : 1;
+  return fontSize * confidence ** 2 * positionFactor * slopeFactor;
 }
 
 /** Returns `blocks`, most prominent first, each with a `prominence` that is 1 for the first. */

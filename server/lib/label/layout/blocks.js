@@ -1,19 +1,23 @@
 // Joins stacked lines that read as one phrase, such as "Château" over "Les Ormes".
 const { computeSizeRatio, mergeLines } = require('./lines');
-const { removeNumbers } = require('./numbers');
-const { classifyLine } = require('./roles');
-const { findSpanOfKind, findSpans } = require('./spans');
-const { isParticle, splitWords } = require('./words');
+const { removeNumbers } = require('../fields/numbers');
+const { PREFIX_KINDS, classifyLine } = require('./roles');
+const { findSpanOfKind, findSpans } = require('../vocabulary/spans');
+const { isParticle, splitWords } = require('../vocabulary/words');
 
 // Gaps are in multiples of the font size.
 const MAX_PHRASE_GAP = 1.2;
 const MAX_TITLE_GAP = 0.6;
+
 const MAX_TITLE_SIZE_RATIO = 1.5;
 const MAX_COMMON_WORD_SIZE_RATIO = 1.25;
 const MAX_STACKED_WORD_COUNT = 4;
+const MIN_TITLE_PART_CONFIDENCE = 0.75;
 const MAX_BLOCK_TEXT_LENGTH = 120;
 
-const isParticleLine = (block) => block.text === '&' || splitWords(block.text).every(isParticle);
+const CONNECTOR_LINE_PATTERN = /^(?:&|of|d[aeiou]|de[ls]|de la|della)$/i;
+
+const isConnectorLine = (block) => CONNECTOR_LINE_PATTERN.test(block.text);
 const endsWithParticle = (block) =>
   block.text.endsWith('&') || isParticle(block.text.split(' ').at(-1));
 
@@ -24,10 +28,14 @@ function isDirectlyAbove(upper, lower) {
   return overlap > narrowerWidth / 2 && lower.top - upper.bottom <= maxGap;
 }
 
+/** Lines of different sizes are one term only if the term is all that they hold. */
 function isWrappedTerm(upper, lower) {
+  const text = `${upper.text} ${lower.text}`;
   const breakIndex = upper.text.length;
-  return findSpans(`${upper.text} ${lower.text}`).some(
-    ({ start, end }) => start < breakIndex && end > breakIndex + 1,
+  const span = findSpans(text).find(({ start, end }) => start < breakIndex && end > breakIndex + 1);
+  if (!span) return false;
+  return (
+    span.end - span.start === text.length || computeSizeRatio(upper, lower) <= MAX_TITLE_SIZE_RATIO
   );
 }
 
@@ -35,26 +43,33 @@ function isMarkerAndName(upper, lower) {
   if (findSpanOfKind(upper, ['credit', 'importer'])?.end >= upper.text.length - 1) return true;
   if (upper.role === 'prefix') {
     const isLargerDesignation = lower.role === 'designation' && lower.fontSize >= upper.fontSize;
-    return lower.role === 'title' || isLargerDesignation || isParticleLine(lower);
+    return lower.role === 'title' || isLargerDesignation || isConnectorLine(lower);
   }
   return upper.role === 'title' && lower.role === 'suffix';
+}
+
+/** A known brand is complete. One common word can be part of a title: "Old" over "Harbour". */
+function isTitlePart(block) {
+  if (block.role === 'legal' || block.confidence < MIN_TITLE_PART_CONFIDENCE) return false;
+  if (block.role !== 'title') return /^\p{L}{2,}$/u.test(block.text);
+  return !block.spans.some(({ kind, isAmbiguous }) => kind === 'producer' && !isAmbiguous);
+}
+
+function isJoinedByParticle(upper, lower) {
+  if (upper.role !== 'title') return false;
+  return endsWithParticle(upper) ? lower.role === 'title' : isConnectorLine(lower);
 }
 
 function isWrappedTitle(upper, lower) {
   const blocks = [upper, lower];
   const titleCount = blocks.filter((block) => block.role === 'title').length;
-  if (titleCount === 2 && endsWithParticle(upper)) return true;
-
-  const isTitlePart = (block) =>
-    block.role === 'title'
-      ? !findSpanOfKind(block, ['producer']) || block.spans.every((span) => span.isAmbiguous)
-      : block.role !== 'legal' && splitWords(block.text).length === 1;
   const words = splitWords(`${upper.text} ${lower.text}`).filter((word) => !isParticle(word));
   const maxSizeRatio = titleCount === 2 ? MAX_TITLE_SIZE_RATIO : MAX_COMMON_WORD_SIZE_RATIO;
   return (
     titleCount > 0 &&
     blocks.every(isTitlePart) &&
     !findSpanOfKind(upper, ['producerSuffix']) &&
+    !findSpanOfKind(lower, PREFIX_KINDS) &&
     words.length <= MAX_STACKED_WORD_COUNT &&
     computeSizeRatio(upper, lower) <= maxSizeRatio &&
     lower.top - upper.bottom <= MAX_TITLE_GAP * Math.min(upper.fontSize, lower.fontSize)
@@ -63,8 +78,8 @@ function isWrappedTitle(upper, lower) {
 
 function isSamePhrase(upper, lower) {
   if (upper.text.length + lower.text.length > MAX_BLOCK_TEXT_LENGTH) return false;
-  return (
-    isWrappedTerm(upper, lower) || isMarkerAndName(upper, lower) || isWrappedTitle(upper, lower)
+  return [isWrappedTerm, isMarkerAndName, isJoinedByParticle, isWrappedTitle].some((isJoined) =>
+    isJoined(upper, lower),
   );
 }
 

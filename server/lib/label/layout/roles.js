@@ -1,25 +1,47 @@
 // Decides what part a piece of text plays on a label.
 const { buildNameKey } = require('@aftersip/common/text');
-const { isMisreadBoilerplate } = require('./misreadings');
-const { findSpanOfKind, findSpans, replaceSpans } = require('./spans');
-const { isDistinctiveWord, isParticle, splitWords } = require('./words');
+const { isMisreadBoilerplate } = require('../vocabulary/misreadings');
+const { findSpanOfKind, findSpans, replaceSpans } = require('../vocabulary/spans');
+const { isDistinctiveWord, isParticle, splitWords } = require('../vocabulary/words');
 
 const LEGAL_KINDS = ['boilerplate', 'credit', 'importer', 'legalForm'];
 const PREFIX_KINDS = ['estatePrefix', 'producerPrefix', 'cuveePrefix'];
-const DESIGNATION_KINDS = ['style', 'region', 'collection', 'descriptor', 'qualifier', 'roast'];
+const DESIGNATION_KINDS = [
+  'style',
+  'region',
+  'country',
+  'collection',
+  'descriptor',
+  'qualifier',
+  'roast',
+];
 
 const MAX_TITLE_WORD_COUNT = 5;
 const MIN_PROSE_WORD_COUNT = 3;
 const LIST_OR_ADDRESS_PATTERN = /\p{L} ?[,，;:•·|] ?\p{L}|\.com\b|@|\d{5}/iu;
+const SENTENCE_START_PATTERN = /^(?:our|your|we|this|it's|made|enjoy|with|from|for|and|an?) /i;
+const SENTENCE_END_PATTERN = /^\p{Ll}.*[.,]$/u;
+const NUMBERED_NAME_PATTERN = /^(?:old )?(?:n[o°º]\.?|bin|cuv[eé]e) ?\d{1,3}$/i;
 
-function isProse(text) {
-  const words = splitWords(text);
+/** "The Queen of Beers" speaks of the collection; "Harbour Coffee" is a name. */
+function isSlogan({ text, spans }) {
+  const hasCollectionWord = spans.some(
+    ({ kind, isAmbiguous }) => kind === 'collection' && !isAmbiguous,
+  );
+  return hasCollectionWord && splitWords(text).some(isParticle);
+}
+
+function isProse(block) {
+  const words = splitWords(block.text);
   const contentWords = words.filter((word) => !isParticle(word));
-  const hasLowercaseWord = contentWords.some((word) => /^\p{Ll}{3}/u.test(word));
+  const lowercaseWordCount = contentWords.filter((word) => /^\p{Ll}{3}/u.test(word)).length;
   return (
     contentWords.length > MAX_TITLE_WORD_COUNT ||
-    (words.length >= MIN_PROSE_WORD_COUNT && hasLowercaseWord) ||
-    LIST_OR_ADDRESS_PATTERN.test(text)
+    (words.length >= MIN_PROSE_WORD_COUNT && lowercaseWordCount > contentWords.length / 2) ||
+    LIST_OR_ADDRESS_PATTERN.test(block.text) ||
+    SENTENCE_START_PATTERN.test(block.text) ||
+    SENTENCE_END_PATTERN.test(block.text) ||
+    isSlogan(block)
   );
 }
 
@@ -34,9 +56,10 @@ function hasMarkedName(block) {
 function selectRole(block) {
   const hasName = block.unknownWords.length > 0 || hasMarkedName(block);
   if (findSpanOfKind(block, LEGAL_KINDS)) return 'legal';
-  if (hasName && isMisreadBoilerplate(block.key)) return 'legal';
-  if (hasName && isProse(block.text)) return 'prose';
+  if (hasName && isMisreadBoilerplate(block)) return 'legal';
+  if (hasName && isProse(block)) return 'prose';
   if (hasName || findSpanOfKind(block, ['producer'])) return 'title';
+  if (NUMBERED_NAME_PATTERN.test(block.text)) return 'title';
   if (findSpanOfKind(block, PREFIX_KINDS)) return 'prefix';
   if (findSpanOfKind(block, ['producerSuffix'])) return 'suffix';
   return findSpanOfKind(block, DESIGNATION_KINDS) ? 'designation' : 'filler';
@@ -56,4 +79,4 @@ function classifyLine(line, collection = null) {
   return { ...block, role: selectRole(block) };
 }
 
-module.exports = { DESIGNATION_KINDS, classifyLine };
+module.exports = { DESIGNATION_KINDS, PREFIX_KINDS, classifyLine };

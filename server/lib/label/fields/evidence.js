@@ -1,0 +1,40 @@
+// Decides whether the text in a photo is that of a drink's label.
+const { findSpanOfKind } = require('../vocabulary/spans');
+
+// One clear vote reaches the minimum. An ambiguous or misread word needs support.
+const MIN_EVIDENCE = 2.6;
+const NUMBER_EVIDENCE = 1.5;
+
+// Cocktails are named after places and everyday things, so a name alone proves little.
+const COCKTAIL_FACTOR = 0.4;
+
+const MIN_OTHER_PRODUCT_PROMINENCE = 0.3;
+
+// More prices than this are a menu or a receipt.
+const MAX_PRICE_COUNT = 5;
+
+function isOtherProduct(block) {
+  return (
+    block.role !== 'prose' &&
+    block.prominence >= MIN_OTHER_PRODUCT_PROMINENCE &&
+    findSpanOfKind(block, ['otherProduct'])?.isExact
+  );
+}
+
+function getVoteEvidence({ collection, weight }) {
+  return collection === 'Cocktails' ? weight * COCKTAIL_FACTOR : weight;
+}
+
+/** Returns whether there is an ABV, a bottle size, or enough in known words and other numbers. */
+function hasDrinkEvidence(blocks, votes, numbers) {
+  if (numbers.priceCount > MAX_PRICE_COUNT) return false;
+  if (numbers.isAbvCertain) return true;
+  if (blocks.some(isOtherProduct)) return false;
+  if (numbers.hasBottleSize) return true;
+
+  const numberCount = [numbers.abv || numbers.vintage, numbers.hasVolume].filter(Boolean).length;
+  const wordEvidence = votes.reduce((total, vote) => total + getVoteEvidence(vote), 0);
+  return wordEvidence + numberCount * NUMBER_EVIDENCE >= MIN_EVIDENCE;
+}
+
+module.exports = { hasDrinkEvidence };

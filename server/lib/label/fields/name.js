@@ -1,0 +1,97 @@
+// Composes the drink's name from its brand, its title, its designations, and its vintage or age.
+const { buildNameKey } = require('@aftersip/common/text');
+const { isRepetition } = require('../layout/titles');
+const { findSpanOfKind } = require('../vocabulary/spans');
+const { findDesignations } = require('./designations');
+
+const SPIRIT_COLLECTIONS = ['Whisky', 'Spirits'];
+
+// Beers and wines share one title across a range, so the style tells them apart.
+const COLLECTIONS_NAMED_BY_STYLE = ['Wine', 'Beer'];
+
+// A title smaller than the style is a motto or a place, unless it directly follows the brand.
+const MIN_TITLE_TO_STYLE_RATIO = 0.9;
+const MIN_SUBTITLE_TO_STYLE_RATIO = 0.6;
+const MIN_STYLE_TO_PLACE_RATIO = 0.7;
+
+/** Returns whether `title` is the producer again, or a lesser one such as its parent company. */
+function isProducerTitle(title, producer) {
+  if (title === producer.block || isRepetition(title.key, buildNameKey(producer.text))) return true;
+  const marker = findSpanOfKind(title, ['producer', 'producerPrefix', 'producerSuffix']);
+  return marker?.isAmbiguous === false && title.prominence < producer.block.prominence;
+}
+
+function findProductTitle(titles, producer, { style, qualifiers }) {
+  if (!producer) return titles[0];
+  const styleProminence = Math.max(style?.prominence ?? 0, qualifiers[0]?.prominence ?? 0);
+  return titles.find((title) => {
+    const isSubtitle = title.top > producer.block.top && title.top < style?.top;
+    const minRatio = isSubtitle ? MIN_SUBTITLE_TO_STYLE_RATIO : MIN_TITLE_TO_STYLE_RATIO;
+    return title.prominence >= minRatio * styleProminence && !isProducerTitle(title, producer);
+  });
+}
+
+function listTextsInReadingOrder(blocks) {
+  return blocks
+    .filter(Boolean)
+    .sort((first, second) => first.top - second.top)
+    .map((block) => block.text);
+}
+
+function listTitledNameParts({ collection }, producer, title, { style, place }) {
+  const needsBrand =
+    producer &&
+    (SPIRIT_COLLECTIONS.includes(collection)
+      ? producer.block.role === 'title' && producer.brand === producer.block.text
+      : producer.block.prominence > title.prominence);
+  const needsStyle =
+    COLLECTIONS_NAMED_BY_STYLE.includes(collection) && !findSpanOfKind(title, ['style', 'region']);
+  const needsPlace = place?.prominence > title.prominence;
+  return [
+    needsBrand && producer.brand,
+    ...listTextsInReadingOrder([title, needsPlace && place]),
+    needsStyle && style?.text,
+  ];
+}
+
+function listUntitledNameParts({ collection, numbers }, producer, { style, place, qualifiers }) {
+  const isEstate =
+    producer?.block.role === 'title' && findSpanOfKind(producer.block, ['estatePrefix']);
+  if (isEstate) return [producer.brand, style?.text];
+
+  const isNamedByPlace =
+    place && !(style?.prominence > MIN_STYLE_TO_PLACE_RATIO * place.prominence);
+  const isIdentifiedWhisky = collection === 'Whisky' && (numbers.age || qualifiers.length > 0);
+  const designation = isNamedByPlace ? place : style;
+  return [
+    producer?.brand,
+    ...listTextsInReadingOrder([!isIdentifiedWhisky && designation, ...qualifiers]),
+  ];
+}
+
+function selectNumber({ collection, numbers }) {
+  if (collection === 'Wine') return numbers.vintage ?? numbers.age ?? numbers.nameNumber;
+  return (SPIRIT_COLLECTIONS.includes(collection) && numbers.age) || numbers.nameNumber;
+}
+
+function joinDistinctParts(parts) {
+  let name = '';
+  for (const part of parts.filter(Boolean)) {
+    if (!buildNameKey(name).includes(buildNameKey(part))) name += ` ${part.trim()}`;
+  }
+  return name.trim();
+}
+
+/** Returns the unformatted name of the drink on `label`, or null if nothing on it can serve. */
+function composeName(label, producer) {
+  const designations = findDesignations(label);
+  const title = findProductTitle(label.titles, producer, designations);
+  const parts = title
+    ? listTitledNameParts(label, producer, title, designations)
+    : listUntitledNameParts(label, producer, designations);
+  const name =
+    joinDistinctParts(parts) || label.blocks.find(({ role }) => role === 'designation')?.text;
+  return name ? joinDistinctParts([name, selectNumber(label)]) : null;
+}
+
+module.exports = { composeName };

@@ -1,0 +1,15 @@
+// The rows of the timeline.
+import { groupBy } from '../arrays';
+import { getTastingDay } from '../dates';
+
+/** Returns a flat list, newest first, in which each `YYYY-MM-DD` string precedes its tastings. */
+export function buildTimelineRows(sortedTastings) {
+  const tastingsByDay = groupBy(sortedTastings, getTastingDay);
+  // Across time zones, the order of instants is not always the order of calendar days.
+  const days = [...tastingsByDay.keys()].sort().reverse();
+  return days.flatMap((day) => [day, ...tastingsByDay.get(day)]);
+}
+
+export function isDayRow(row) {
+  return typeof row === 'string';
+}

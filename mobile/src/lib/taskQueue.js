@@ -1,0 +1,11 @@
+// Runs asynchronous tasks one at a time, in the order in which they were added.
+
+/** Returns `enqueue(task)`, which settles as `task` does. A failure does not stop later tasks. */
+export function createTaskQueue() {
+  let lastTask = Promise.resolve();
+  return function enqueue(task) {
+    const result = lastTask.then(task);
+    lastTask = result.catch(() => {});
+    return result;
+  };
+}

@@ -1,0 +1,13 @@
+// Haptic feedback.
+import * as Haptics from 'expo-haptics';
+
+// A device without a vibration motor rejects, which must not fail the action itself.
+const ignoreFailure = (feedback) => feedback.catch(() => {});
+
+export const haptics = {
+  playSelection: () => ignoreFailure(Haptics.selectionAsync()),
+  playLightImpact: () => ignoreFailure(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)),
+  playMediumImpact: () => ignoreFailure(Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium)),
+  playSuccess: () =>
+    ignoreFailure(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
+};

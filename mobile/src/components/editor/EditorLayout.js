@@ -1,0 +1,78 @@
+// The frame of every editor: Cancel, title and Save over a form that stays clear of the keyboard.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, spacing } from '../../theme';
+import { Button, Notice, Screen, ScreenScrollView, Stack, Text } from '../ui';
+
+/** `editor` is the result of useEditorForm. */
+export default function EditorLayout({ editor, title, submitLabel, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
+  return (
+    <Screen>
+      <Stack gap="sm" style={styles.header}>
+        <Stack isRow gap="xs">
+          <Button
+            isSmall
+            variant="plain"
+            label={t('common.cancel')}
+            onPress={navigation.goBack}
+            style={styles.cancel}
+          />
+          <Text
+            role="heading"
+            variant="headline"
+            numberOfLines={2}
+            isCentered
+            isCompact
+            style={styles.fill}
+          >
+            {title}
+          </Text>
+          <Button
+            isSmall
+            label={submitLabel ?? t('common.save')}
+            disabled={editor.isSaving}
+            onPress={editor.submit}
+          />
+        </Stack>
+        {editor.hasSaveFailed && (
+          <Notice isError title={t('errors.saveFailed')} message={t('editor.nothingLost')}>
+            <Button isSmall variant="secondary" label={t('common.retry')} onPress={editor.submit} />
+          </Notice>
+        )}
+      </Stack>
+      {/* iOS insets the scroll view itself; edge-to-edge Android does not resize the window. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={Platform.OS === 'android'}
+        keyboardVerticalOffset={insets.top}
+        style={styles.fill}
+      >
+        <ScreenScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="interactive"
+          gap="lg"
+        >
+          {children}
+        </ScreenScrollView>
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.outline,
+  },
+  cancel: { marginStart: -spacing.md },
+  fill: { flex: 1 },
+}));

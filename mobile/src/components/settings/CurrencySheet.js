@@ -1,0 +1,14 @@
+// Chooses one of the supported currencies.
+import { useTranslation } from 'react-i18next';
+import { CURRENCY_CODES } from '../../lib/currencies';
+import { ChoiceSheet } from '../ui';
+
+export default function CurrencySheet(sheetProps) {
+  const { t } = useTranslation();
+  const options = CURRENCY_CODES.map((code) => ({
+    value: code,
+    label: t(`currencies.${code}`),
+    hint: code,
+  }));
+  return <ChoiceSheet title={t('settings.currency')} options={options} {...sheetProps} />;
+}

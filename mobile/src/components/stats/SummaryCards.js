@@ -1,0 +1,63 @@
+// The four figures of a period. Spend in other currencies is listed apart, never converted.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/FormattersContext';
+import { joinDetails } from '../../lib/formatters';
+import { spacing } from '../../theme';
+import { Card, Icon, Stack, Text } from '../ui';
+
+function FigureCard({ icon, label, value, variant = 'title' }) {
+  return (
+    <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.card}>
+      <Stack isRow gap="sm">
+        <Icon name={icon} size="sm" color="amberInk" />
+        <Text variant="control" color="secondaryInk">
+          {label}
+        </Text>
+      </Stack>
+      <Text variant={variant}>{value}</Text>
+    </Card>
+  );
+}
+
+export default function SummaryCards({ summary, currency }) {
+  const { t } = useTranslation();
+  const { formatAverage, formatNumber, formatPrice } = useFormatters();
+  const { [currency]: spendMinor = 0, ...otherSpend } = summary.spendByCurrency;
+  const otherAmounts = Object.entries(otherSpend).map(([code, total]) => formatPrice(total, code));
+  const average = summary.averageRating ?? 0;
+  return (
+    <View style={styles.grid}>
+      <FigureCard
+        icon="wine-outline"
+        label={t('stats.drinks')}
+        value={formatNumber(summary.drinkCount)}
+      />
+      <FigureCard
+        icon="journal-outline"
+        label={t('stats.tastings')}
+        value={formatNumber(summary.tastingCount)}
+      />
+      <FigureCard
+        icon="wallet-outline"
+        label={t('stats.spend')}
+        value={formatPrice(spendMinor, currency)}
+      />
+      <FigureCard icon="star-outline" label={t('stats.average')} value={formatAverage(average)} />
+      {otherAmounts.length > 0 && (
+        <FigureCard
+          icon="globe-outline"
+          label={t('stats.otherCurrencies')}
+          value={joinDetails(otherAmounts)}
+          variant="score"
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // Two to a line; a card whose figure needs more room takes a line of its own.
+  card: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: spacing.xs },
+});

@@ -1,0 +1,30 @@
+// The frame of every form control: its label above, its validation error below.
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { describeValidationError } from '../../i18n/wording';
+import Caption from './Caption';
+import Stack from './Stack';
+import Text from './Text';
+
+/** `error` is react-hook-form's field error, whose message is a translation key. */
+export default function FormField({ label, error, children }) {
+  const { t } = useTranslation();
+  const errorText = error ? describeValidationError(error.message, t) : null;
+
+  useEffect(() => {
+    if (errorText) AccessibilityInfo.announceForAccessibility(errorText);
+  }, [errorText]);
+
+  return (
+    <Stack gap="sm">
+      <Caption>{label}</Caption>
+      {children}
+      {errorText && (
+        <Text role="alert" variant="detail" color="error">
+          {errorText}
+        </Text>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,67 @@
+// The behaviour that every editor shares: validation, a double-tap guard, a visible save failure,
+// and a question before typed text is discarded.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import useAsyncAction from './useAsyncAction';
+import useConfirmation from './useConfirmation';
+import useServices from './useServices';
+
+/**
+ * `onSave(values)` receives the output of `schema`. It resolves with the navigation action that
+ * leaves the editor, or with null to stay. `hasUnsavedDefaults` marks values from a scan.
+ */
+export default function useEditorForm({
+  schema,
+  defaultValues,
+  hasUnsavedDefaults = false,
+  onSave,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const requestConfirmation = useConfirmation();
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const isFinishedRef = useRef(false);
+
+  function confirmDiscard() {
+    return requestConfirmation({
+      title: t('editor.discardTitle'),
+      message: t('editor.discardMessage'),
+      confirmText: t('editor.discard'),
+      cancelText: t('editor.keepEditing'),
+    });
+  }
+
+  usePreventRemove(form.formState.isDirty || hasUnsavedDefaults, async ({ data }) => {
+    if (isFinishedRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+
+  /** Leaves without asking about unsaved changes. */
+  function finishEditing(navigationAction) {
+    isFinishedRef.current = true;
+    navigation.dispatch(navigationAction);
+  }
+
+  async function saveValues(values) {
+    const navigationAction = await onSave(values);
+    if (!navigationAction) return;
+    haptics.playSuccess();
+    finishEditing(navigationAction);
+  }
+
+  const [submit, isSaving] = useAsyncAction(
+    async () => {
+      // Save stays on screen while the editor slides away.
+      if (isFinishedRef.current) return;
+      setHasSaveFailed(false);
+      await form.handleSubmit(saveValues)();
+    },
+    { onError: () => setHasSaveFailed(true) },
+  );
+
+  return { control: form.control, finishEditing, hasSaveFailed, isSaving, submit };
+}

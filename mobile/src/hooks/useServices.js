@@ -1,0 +1,8 @@
+// Gives components the services that the entry point handed to App.
+import { createContext, useContext } from 'react';
+
+export const ServicesContext = createContext(null);
+
+export default function useServices() {
+  return useContext(ServicesContext);
+}

@@ -1,0 +1,52 @@
+// Everything on the drink's screen above its list of tastings.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import CollectionTile from '../../components/drinks/CollectionTile';
+import { Button, ButtonRow, Stack, Text } from '../../components/ui';
+import { sizes, spacing } from '../../theme';
+import DrinkFacts from './DrinkFacts';
+import DrinkPhoto from './DrinkPhoto';
+import RatingSummary from './RatingSummary';
+
+export default function DrinkOverview({ drink, tastings }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTastingEditor = (params) =>
+    navigation.navigate('TastingEditor', { drinkId: drink.id, ...params });
+
+  return (
+    <Stack gap="lg" style={styles.overview}>
+      {drink.photoUri && <DrinkPhoto photoUri={drink.photoUri} />}
+      <Stack isRow gap="lg">
+        {!drink.photoUri && (
+          <CollectionTile collectionId={drink.collectionId} size={sizes.tileLarge} />
+        )}
+        <Stack grows gap="xxs">
+          <Text role="heading" variant="title">
+            {drink.name}
+          </Text>
+          {drink.producer && <Text color="secondaryInk">{drink.producer}</Text>}
+        </Stack>
+      </Stack>
+      <RatingSummary tastings={tastings} />
+      <ButtonRow>
+        <Button icon="add" label={t('drink.addTasting')} onPress={openTastingEditor} />
+        {tastings.length > 0 && (
+          <Button
+            variant="secondary"
+            icon="repeat"
+            label={t('drink.sameAgain')}
+            onPress={() => openTastingEditor({ isRepeat: true })}
+          />
+        )}
+      </ButtonRow>
+      <DrinkFacts drink={drink} />
+      <Text role="heading" variant="heading">
+        {t('stats.tastings')}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ overview: { paddingBottom: spacing.md } });

@@ -1,7 +1,8 @@
 // Derives the attributes by which drinks are compared: lineage, flavour traits and ingredients.
 const { getOriginLineage, getStyle, getStyleLineage } = require('./catalog');
+const { matchRemainingText } = require('./fieldMatches');
 const { findAge } = require('./findAge');
-const { matchRemainingText, resolveDrink } = require('./identifyDrink');
+const { resolveDrink } = require('./identifyDrink');
 const { matchIngredients } = require('./terms');
 
 function removeDuplicates(values) {

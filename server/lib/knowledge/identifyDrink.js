@@ -2,43 +2,11 @@
 const { COLLECTION_NAMES } = require('@aftersip/common/collections');
 
 const { getOriginLineage, getStyle, getStyleLineage } = require('./catalog');
+const { matchFields, selectMatches } = require('./fieldMatches');
 const { inferCollection } = require('./inferCollection');
-const { matchShortNames, matchTerms } = require('./terms');
+const { matchTerms } = require('./terms');
 
-// In order of authority.
-const TEXT_FIELDS = ['style', 'producer', 'name', 'description', 'heading'];
-
-function matchFields(drink, findMatches) {
-  return TEXT_FIELDS.flatMap((field) =>
-    findMatches(drink[field] ?? '').map((match) => ({
-      ...match,
-      field,
-      // "Port" in the style field is certainly a style, and likewise for a producer.
-      isAmbiguous: match.isAmbiguous && match.entry.kind !== field,
-    })),
-  );
-}
-
-function isOverlapping(left, right) {
-  return left.field === right.field && left.start < right.end && right.start < left.end;
-}
-
-/** Applies `findMatches` to the descriptive text of `drink` that `matches` do not cover. */
-function matchRemainingText(drink, matches, findMatches) {
-  return matchFields({ ...drink, producer: null }, findMatches).filter(
-    (candidate) => !matches.some((match) => isOverlapping(match, candidate)),
-  );
-}
-
-/** Returns the matches that apply to a drink of `collection`, its short names included. */
-function selectMatches(drink, termMatches, collection) {
-  const matches = termMatches.filter(
-    ({ entry }) => !entry.collection || entry.collection === collection,
-  );
-  const findShortNames = (text) => matchShortNames(text, collection);
-  return [...matches, ...matchRemainingText(drink, matches, findShortNames)];
-}
-
+/** Returns the entries of one kind, the unambiguous ones first. */
 function listEntries(matches, kind) {
   return matches
     .filter(({ entry }) => entry.kind === kind)
@@ -55,6 +23,43 @@ function selectNarrowest(candidates, getLineage) {
   return selected;
 }
 
+/** When `drink` states its producer, another one in the description is only a comparison. */
+function selectProducer(matches, drink) {
+  const candidates = matches.filter((match) => !drink.producer || match.field !== 'description');
+  return listEntries(candidates, 'producer')[0];
+}
+
+/** A printed style beats an implied one, and rosé or sparkling beats the grape. */
+function selectStyle(matches, producer) {
+  const printedStyles = listEntries(matches, 'style');
+  const titleStyles = listEntries(
+    matches.filter((match) => match.field !== 'description'),
+    'style',
+  );
+  const sources = [
+    ...titleStyles.filter((style) => style.overridesGrape),
+    ...printedStyles,
+    ...listEntries(matches, 'region'),
+    producer,
+  ];
+  const styleNames = sources.map((entry) => entry?.style);
+  return getStyle(selectNarrowest(styleNames, getStyleLineage));
+}
+
+/** An adjective such as "American" often names a style, so it comes last, and never for a beer. */
+function selectOrigin(matches, producer, style) {
+  const certainMatches = matches.filter((match) => !match.isAmbiguous);
+  const sources = [
+    ...listEntries(matches, 'region'),
+    ...listEntries(certainMatches, 'country'),
+    producer,
+    style,
+    ...(style?.collection === 'Beer' ? [] : listEntries(matches, 'country')),
+  ];
+  const origins = sources.map((entry) => entry?.origin);
+  return selectNarrowest(origins, getOriginLineage);
+}
+
 /** Returns what the catalog knows of `drink`. `style`, `producer` and `region` are entries. */
 function resolveDrink(drink) {
   const termMatches = matchFields(drink, matchTerms);
@@ -63,20 +68,11 @@ function resolveDrink(drink) {
     : inferCollection(termMatches, drink.description ?? '');
   const matches = selectMatches(drink, termMatches, collection);
 
-  const [producer] = listEntries(matches, 'producer');
-  const regions = listEntries(matches, 'region');
-  const styleSources = [...listEntries(matches, 'style'), ...regions, producer];
-  const styleNames = styleSources.map((entry) => entry?.style);
-  const style = getStyle(selectNarrowest(styleNames, getStyleLineage));
-
+  const producer = selectProducer(matches, drink);
+  const style = selectStyle(matches, producer);
   // A place in a cocktail's name or recipe is not where the cocktail comes from.
-  const originSources =
-    collection === 'Cocktails'
-      ? []
-      : [...regions, ...listEntries(matches, 'country'), producer, style];
-  const origins = originSources.map((entry) => entry?.origin);
-  const origin = selectNarrowest(origins, getOriginLineage);
-  const region = regions.find((entry) => entry.origin === origin);
+  const origin = collection === 'Cocktails' ? null : selectOrigin(matches, producer, style);
+  const region = listEntries(matches, 'region').find((entry) => entry.origin === origin);
   const descriptors = [...new Set(listEntries(matches, 'descriptor'))];
 
   return { collection, style, producer, origin, region, descriptors, matches, termMatches };
@@ -96,4 +92,4 @@ function identifyDrink(drink) {
   };
 }
 
-module.exports = { identifyDrink, matchRemainingText, resolveDrink };
+module.exports = { identifyDrink, resolveDrink };

@@ -1,5 +1,6 @@
 // Decides a drink's collection by a weighted vote of the terms in its fields.
 const { getStyle } = require('./catalog');
+const { isDrinkNoun } = require('./fieldMatches');
 const { matchIngredients } = require('./terms');
 
 const FIELD_WEIGHTS = { style: 5, name: 4, heading: 3, producer: 3, description: 1.5 };
@@ -14,16 +15,12 @@ const SPIRIT_COLLECTIONS = ['Spirits', 'Whisky'];
 const COCKTAIL_BASE_COLLECTIONS = [...SPIRIT_COLLECTIONS, 'Coffee', 'Tea'];
 const MIN_RECIPE_PARTS = 3;
 
-function isNoun({ entry }) {
-  return entry.kind === 'style' || entry.kind === 'collection';
-}
-
 function isSpirit({ entry }) {
   return SPIRIT_COLLECTIONS.includes(entry.collection) && entry.kind !== 'region';
 }
 
 function countVotes(matches) {
-  const nameNouns = matches.filter((match) => match.field === 'name' && isNoun(match));
+  const nameNouns = matches.filter((match) => match.field === 'name' && isDrinkNoun(match));
   const headNoun = nameNouns.findLast((match) => !match.isAmbiguous);
   const votes = new Map();
   for (const match of matches) {

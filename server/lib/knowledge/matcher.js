@@ -10,7 +10,7 @@ const MAX_KEY_LENGTH = 36;
 // Short keys arise by chance across words ("a le") and inside them ("important").
 const MIN_SPLIT_KEY_LENGTH = 7;
 const MIN_EMBEDDED_KEY_LENGTH = 5;
-const MIN_DISTINCTIVE_KEY_LENGTH = 8;
+const MIN_DISTINCTIVE_KEY_LENGTH = 7;
 const MIN_JOINED_WORD_LENGTH = 4;
 
 const AMBIGUOUS_KEYS = new Set(ambiguousSpellings.map((text) => joinTokenKeys(splitTokens(text))));
@@ -77,11 +77,12 @@ function matchLongestSpan(index, spans) {
   return null;
 }
 
-/** A short key counts only at one end of `tokenKey`, with room for another word beside it. */
-function isPlausibleEmbedding(tokenKey, offset, length) {
-  if (length >= MIN_DISTINCTIVE_KEY_LENGTH) return true;
-  const isAtEdge = offset === 0 || offset + length === tokenKey.length;
-  return isAtEdge && tokenKey.length - length >= MIN_JOINED_WORD_LENGTH;
+/** A short key counts only as a style at one end of `tokenKey`, beside a word: "ICEDLATTE". */
+function isPlausibleEmbedding(tokenKey, offset, { key, entry }) {
+  if (key.length >= MIN_DISTINCTIVE_KEY_LENGTH) return true;
+  const isAtEdge = offset === 0 || offset + key.length === tokenKey.length;
+  const hasJoinedWord = tokenKey.length - key.length >= MIN_JOINED_WORD_LENGTH;
+  return entry.kind === 'style' && isAtEdge && hasJoinedWord;
 }
 
 function findEmbeddedSpelling(index, tokenKey, offset) {
@@ -89,7 +90,7 @@ function findEmbeddedSpelling(index, tokenKey, offset) {
   for (let length = maxLength; length >= MIN_EMBEDDED_KEY_LENGTH; length -= 1) {
     const spelling = index.findExact(tokenKey.slice(offset, offset + length));
     if (!spelling || AMBIGUOUS_KEYS.has(spelling.key)) continue;
-    if (isPlausibleEmbedding(tokenKey, offset, length)) return spelling;
+    if (isPlausibleEmbedding(tokenKey, offset, spelling)) return spelling;
   }
   return null;
 }

@@ -16,7 +16,12 @@ const STYLE_VARIANT_PENALTY = 1;
 function selectTier({ item, loggedDrink, newStyle, newCollection }, history, mode) {
   if (loggedDrink && (mode === 'new' || isRatedLow(loggedDrink))) return TIERS.excluded;
   if (item.isSoftDrink && !hasOnlySoftDrinks(history)) return TIERS.softDrink;
+  if (!loggedDrink && isProbablySoftDrink(item)) return TIERS.softDrink;
   return mode === 'new' && (newStyle || newCollection) ? TIERS.novel : TIERS.regular;
+}
+
+function isProbablySoftDrink({ collection, styleKey, source }) {
+  return collection === 'Other' && !styleKey && !source.abv;
 }
 
 function hasOnlySoftDrinks(history) {

@@ -11,8 +11,9 @@ const SPECIFIC_COLLECTIONS = COLLECTION_NAMES.filter(
 );
 
 function describeInCollection(drink) {
-  if (SPECIFIC_COLLECTIONS.includes(drink.collection)) return describeDrink(drink);
-  return describeDrink({ ...drink, collection: null, heading: drink.collection });
+  return SPECIFIC_COLLECTIONS.includes(drink.collection)
+    ? describeDrink({ ...drink, heading: drink.origin })
+    : describeDrink({ ...drink, collection: null, heading: drink.collection });
 }
 
 /** Returns the attributes of `describeDrink` with the `source` drink, its rating and its keys. */

@@ -5,6 +5,7 @@ const helmet = require('helmet');
 
 const { createEntitlements } = require('./lib/billing');
 const { createQuota } = require('./lib/quota');
+const { trackReaderCapacity } = require('./lib/readerCapacity');
 const { createErrorHandler, rejectUnknownRoute } = require('./middleware/errors');
 const { createRateLimiter } = require('./middleware/rateLimit');
 const { createRequestLogger } = require('./middleware/requestLog');
@@ -21,10 +22,22 @@ function disableCaching(_req, res, next) {
   next();
 }
 
-function createApp({ config, db, reader, purchaseVerifiers, logger, getNow = () => new Date() }) {
+function createApp({
+  config,
+  db,
+  readerPool,
+  parser,
+  purchaseVerifiers,
+  logger,
+  getNow = () => new Date(),
+}) {
   const entitlements = createEntitlements({ db, purchaseVerifiers, logger, getNow });
   const quota = createQuota({ db, entitlements, getNow });
-  const parseUpload = createUploadParser({ memoryLimitBytes: config.uploadMemoryLimitBytes });
+  const reader = trackReaderCapacity(readerPool, config.reader);
+  const parseUpload = createUploadParser({
+    reader,
+    memoryLimitBytes: config.uploadMemoryLimitBytes,
+  });
 
   const app = express();
   app.set('trust proxy', config.trustedProxyCount);
@@ -34,12 +47,12 @@ function createApp({ config, db, reader, purchaseVerifiers, logger, getNow = () 
   app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Retry-After'] }));
   app.use(disableCaching);
   // Health probes are frequent, so they are neither logged nor rate-limited.
-  app.use(createHealthRouter({ db, reader }));
+  app.use(createHealthRouter({ db, readerPool }));
   app.use(createRequestLogger(logger));
   app.use(createRateLimiter(config.rateLimitPerMinute));
 
-  app.use(createScanRouter({ parseUpload, quota, reader, getNow }));
-  app.use(createPickRouter({ parseUpload, quota, reader, getNow }));
+  app.use(createScanRouter({ parseUpload, quota, reader, parser, getNow }));
+  app.use(createPickRouter({ parseUpload, quota, reader, parser, getNow }));
   app.use(createEntitlementRouter({ entitlements, quota, getNow }));
   app.use(createEventsRouter({ db, getNow }));
 

@@ -46,8 +46,8 @@ const serverSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   UPLOAD_MEMORY_MB: integerSchema.min(MIN_UPLOAD_MEMORY_MB).default(48),
   OCR_MODEL_DIRECTORY: z.string().optional(),
-  READER_PROCESS_COUNT: integerSchema.min(1).optional(),
-  READER_QUEUE_LIMIT: integerSchema.min(1).optional(),
+  READER_PROCESS_COUNT: integerSchema.min(1).default(1),
+  READER_QUEUE_LIMIT: integerSchema.min(1).default(8),
   READER_TIMEOUT_MS: integerSchema.min(1).optional(),
   PREMIUM_PRODUCT_ID: z.string().default('aftersip.premium.monthly'),
 });

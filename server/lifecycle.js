@@ -1,4 +1,4 @@
-// Starts and stops the server's parts: the database, the reader pool and the HTTP listener.
+// Starts and stops the server's parts: the database, the reader, the parser and the HTTP listener.
 const { once } = require('node:events');
 const http = require('node:http');
 
@@ -6,6 +6,7 @@ const pino = require('pino');
 
 const { createApp } = require('./app');
 const { openDatabase } = require('./db');
+const { createParser } = require('./lib/parser');
 const { createReaderPool } = require('./lib/reader');
 
 const UPLOAD_TIMEOUT_MS = 45_000;
@@ -45,17 +46,18 @@ function waitForShutdownSignal() {
 async function runServer({ config, purchaseVerifiers }) {
   const logger = pino({ level: config.logLevel, base: { pid: process.pid } });
   const db = await openDatabase(config.database);
-  const reader = createReaderPool({ ...config.reader, logger });
-  await reader.start();
+  const readerPool = createReaderPool({ ...config.reader, logger });
+  const parser = createParser();
+  await Promise.all([readerPool.start(), parser.start()]);
 
-  const app = createApp({ config, db, reader, purchaseVerifiers, logger });
+  const app = createApp({ config, db, readerPool, parser, purchaseVerifiers, logger });
   const httpServer = await startHttpServer(app, config);
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ port: httpServer.port }, 'Server listening');
 
   logger.info({ signal: await shutdownSignal }, 'Server stopping');
   await httpServer.close();
-  await reader.close();
+  await Promise.all([readerPool.close(), parser.close()]);
   db.close();
 }
 

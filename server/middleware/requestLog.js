@@ -10,7 +10,7 @@ function createRequestLogger(logger) {
         route: req.route?.path,
         durationMs: Math.round(performance.now() - startTime),
       };
-      if (res.writableEnded) {
+      if (res.headersSent) {
         const { errorCode } = res.locals;
         logger.info({ ...fields, status: res.statusCode, errorCode }, 'Request completed');
       } else {

@@ -10,6 +10,8 @@ const { MAX_PHOTO_BYTES } = require('../lib/photo');
 const MAX_FIELD_BYTES = 128 * 1024;
 const MAX_FIELD_COUNT = 8;
 const MAX_BODY_BYTES = MAX_PHOTO_BYTES + MAX_FIELD_COUNT * MAX_FIELD_BYTES;
+// A pasted menu with its context is normally smaller than this, and a photo is larger.
+const PHOTO_BODY_THRESHOLD_BYTES = 32 * 1024;
 const BYTE_LIMIT_BY_ERROR_CODE = {
   LIMIT_FILE_SIZE: MAX_PHOTO_BYTES,
   LIMIT_FIELD_VALUE: MAX_FIELD_BYTES,
@@ -38,10 +40,10 @@ function convertMultipartError(error) {
 }
 
 /** Returns middleware that sets `req.body` and, for a `photo` part, `req.file`. */
-function createUploadParser({ memoryLimitBytes }) {
+function createUploadParser({ reader, memoryLimitBytes }) {
   let reservedBytes = 0;
 
-  function reserveMemory(req, res) {
+  function admitUpload(req, res) {
     // A chunked body declares no size, so it reserves the maximum.
     const bodyBytes = Number(req.get('Content-Length') ?? MAX_BODY_BYTES);
     if (bodyBytes > MAX_BODY_BYTES) {
@@ -49,6 +51,9 @@ function createUploadParser({ memoryLimitBytes }) {
         'too_large',
         `body: Exceeds ${MAX_BODY_BYTES} bytes, of which photo may take ${MAX_PHOTO_BYTES}`,
       );
+    }
+    if (bodyBytes > PHOTO_BODY_THRESHOLD_BYTES && reader.isFull()) {
+      throw new ApiError('busy', 'The reading queue is full');
     }
     if (reservedBytes + bodyBytes > memoryLimitBytes) {
       throw new ApiError('busy', 'Too many uploads are in progress');
@@ -63,7 +68,7 @@ function createUploadParser({ memoryLimitBytes }) {
     if (!req.is('multipart/form-data')) {
       throw new ApiError('invalid_request', 'Content-Type: Expected multipart/form-data');
     }
-    reserveMemory(req, res);
+    admitUpload(req, res);
     try {
       await readMultipartBody(req, res);
     } catch (error) {

@@ -3,9 +3,9 @@ const { Router } = require('express');
 
 const { ApiError } = require('../lib/errors');
 
-function createHealthRouter({ db, reader }) {
+function createHealthRouter({ db, readerPool }) {
   return Router().get('/health', async (_req, res) => {
-    if (!reader.isReady()) throw new ApiError('busy', 'The photo reader is not ready');
+    if (!readerPool.isReady()) throw new ApiError('busy', 'The photo reader is not ready');
     try {
       await db.execute('SELECT 1 FROM schema_migrations LIMIT 1');
     } catch (error) {

@@ -4,9 +4,7 @@ const { pickRequestSchema } = require('@aftersip/common/schemas');
 const { Router } = require('express');
 
 const { ApiError } = require('../lib/errors');
-const { parseMenuPage, parseMenuText } = require('../lib/menu');
 const { validatePhoto } = require('../lib/photo');
-const { rankMenu } = require('../lib/ranking');
 const { attachAbortSignal } = require('../middleware/abortSignal');
 const { parseDatedInput, requireInstallId } = require('../middleware/validation');
 
@@ -22,14 +20,11 @@ async function validateMenu({ photo, menuText }) {
   if (photo) await validatePhoto(photo);
 }
 
-function createPickRouter({ parseUpload, quota, reader, getNow }) {
+function createPickRouter({ parseUpload, quota, reader, parser, getNow }) {
   async function pickFromMenu({ photo, menuText, context, mode }, signal) {
-    const items = photo
-      ? parseMenuPage(await reader.readText(photo, { kind: 'menu', signal }))
-      : parseMenuText(menuText);
-    if (items.length === 0) throw new ApiError('no_menu_found', 'No drinks menu was found');
-
-    const picks = rankMenu({ items, context, mode });
+    const page = photo && (await reader.readText(photo, { kind: 'menu', signal }));
+    const picks = await parser.parseAndRankMenu({ page, menuText, context, mode });
+    if (picks.length === 0) throw new ApiError('no_menu_found', 'No drinks menu was found');
     return {
       choice: picks[0],
       alternatives: picks.slice(1, 1 + MAX_ALTERNATIVES),

@@ -3,14 +3,14 @@ const { datedRequestSchema } = require('@aftersip/common/schemas');
 const { Router } = require('express');
 
 const { ApiError } = require('../lib/errors');
-const { parseLabel } = require('../lib/label');
 const { validatePhoto } = require('../lib/photo');
 const { attachAbortSignal } = require('../middleware/abortSignal');
 const { parseDatedInput, requireInstallId } = require('../middleware/validation');
 
-function createScanRouter({ parseUpload, quota, reader, getNow }) {
+function createScanRouter({ parseUpload, quota, reader, parser, getNow }) {
   async function identifyLabel(photo, signal) {
-    const drink = parseLabel(await reader.readText(photo, { kind: 'label', signal }));
+    const page = await reader.readText(photo, { kind: 'label', signal });
+    const drink = await parser.parseLabel(page);
     if (!drink) throw new ApiError('no_drink_found', 'No drink was found in the photo');
     return { drink };
   }

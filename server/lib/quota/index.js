@@ -8,8 +8,10 @@ const {
 } = require('@aftersip/common/allowance');
 
 const { ApiError } = require('../errors');
+const { createKeyedMutex } = require('./keyedMutex');
 const { compareAndSwapUsage, readUsage } = require('./usageTable');
 
+const MAX_LOCK_WAIT_MS = 30_000;
 const FEATURES = {
   scan: { countField: 'scansLeft', nextFreeField: 'nextScanDate', recordUse: recordScan },
   pick: { countField: 'picksLeft', nextFreeField: 'nextPickAt', recordUse: recordPick },
@@ -25,6 +27,8 @@ function assertAllowanceLeft(allowance, feature) {
 }
 
 function createQuota({ db, entitlements, getNow }) {
+  const runExclusive = createKeyedMutex();
+
   /** Returns `{ premium, expiresAt, allowance }` for the install. */
   async function getStatus({ installId, localDate }) {
     const entitlement = await entitlements.getEntitlement(installId);
@@ -46,15 +50,29 @@ function createQuota({ db, entitlements, getNow }) {
     }
   }
 
-  /**
-   * Runs `buildAnswer` as one use of `request.feature` ('scan' or 'pick') and returns its result
-   * with the remaining `allowance`. `request` also has `installId`, `localDate` and `signal`.
-   */
-  async function runMetered(request, buildAnswer) {
+  async function answerAndCharge(request, buildAnswer) {
+    request.signal.throwIfAborted();
     const { premium, allowance } = await getStatus(request);
     assertAllowanceLeft(allowance, request.feature);
     const answer = await buildAnswer();
     return { ...answer, allowance: premium ? allowance : await chargeInstall(request) };
+  }
+
+  /**
+   * Runs `buildAnswer` as one use of `request.feature` ('scan' or 'pick') and returns its result
+   * with the remaining `allowance`. `request` also has `installId`, `localDate` and `signal`.
+   *
+   * An install's requests run one at a time, so that it cannot fill the reading queue with photos
+   * that its allowance does not cover. Atomicity across processes comes from `chargeInstall`.
+   */
+  function runMetered(request, buildAnswer) {
+    const arrivalTime = getNow();
+    return runExclusive(request.installId, () => {
+      if (getNow() - arrivalTime > MAX_LOCK_WAIT_MS) {
+        throw new ApiError('busy', 'This install has too many requests in progress');
+      }
+      return answerAndCharge(request, buildAnswer);
+    });
   }
 
   return { getStatus, runMetered };

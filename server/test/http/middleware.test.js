@@ -4,7 +4,7 @@ const { describe, test } = require('node:test');
 
 const { BYTES_PER_MEGABYTE } = require('../../lib/photo');
 const { assertRefusal } = require('../support/apiClient');
-const { startPartialUpload } = require('../support/partialUpload');
+const { encodeForm, postEncodedForm, startPartialUpload } = require('../support/rawUpload');
 const { renderBlankImage } = require('../support/samplePhotos');
 const { setUpReader, startTestServer } = require('../support/testServer');
 const { waitUntil } = require('../support/waitUntil');
@@ -88,6 +88,13 @@ describe('upload admission', () => {
     const response = await client.postScan({ photo });
     await upload.abort();
     assertRefusal(response, 503, 'busy');
+  });
+
+  test('a client without keep-alive gets an early refusal, not a reset', async (t) => {
+    const server = await startTestServer(t);
+    const { headers, body } = await encodeForm({ photo: Buffer.alloc(32 * BYTES_PER_MEGABYTE) });
+    const form = { body, headers: { ...headers, Connection: 'close' } };
+    assertRefusal(await postEncodedForm(`${server.url}/scan`, form), 413, 'too_large');
   });
 
   test('releases the memory of a finished upload', async (t) => {

@@ -6,7 +6,7 @@ const { test } = require('node:test');
 const { formatUtcDate } = require('@aftersip/common/time');
 
 const { assertRefusal, countStatuses, createApiClient } = require('../support/apiClient');
-const { startPartialUpload } = require('../support/partialUpload');
+const { startPartialUpload } = require('../support/rawUpload');
 const { renderSampleLabel } = require('../support/samplePhotos');
 const { startServerProcess } = require('../support/serverProcess');
 const { createDatabaseUrl } = require('../support/temporaryFiles');

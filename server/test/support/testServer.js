@@ -7,6 +7,7 @@ const { createApp } = require('../../app');
 const { parseConfig } = require('../../config');
 const { openDatabase } = require('../../db');
 const { createPurchaseVerifiers } = require('../../lib/billing');
+const { createParser } = require('../../lib/parser');
 const { createReaderPool } = require('../../lib/reader');
 const { startHttpServer } = require('../../lifecycle');
 const { createApiClient } = require('./apiClient');
@@ -15,6 +16,9 @@ const { createDatabaseUrl } = require('./temporaryFiles');
 // At this hour 14, 15 and 16 June are each the current day in some time zone.
 const START_TIME = Date.parse('2030-06-15T11:00:00Z');
 const READER_TIMEOUT_MS = 120_000;
+
+const parser = createParser();
+after(() => parser.close());
 
 /** Serves the Express `app` on the loopback interface until the test ends. Returns its URL. */
 async function serveOnLoopback(testContext, app) {
@@ -46,7 +50,8 @@ async function startTestServer(testContext, { env, reader, purchaseVerifiers } =
     config,
     db,
     getNow,
-    reader: reader ?? createReaderPool(),
+    parser,
+    readerPool: reader ?? createReaderPool(),
     purchaseVerifiers: { ...createPurchaseVerifiers(config), ...purchaseVerifiers },
     logger: pino({ base: null }, { write: (line) => logLines.push(line) }),
   });

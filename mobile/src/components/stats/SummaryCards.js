@@ -8,15 +8,17 @@ import { Card, Icon, Stack, Text } from '../ui';
 
 function FigureCard({ icon, label, value, variant = 'title' }) {
   return (
-    <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.card}>
-      <Stack isRow gap="sm">
-        <Icon name={icon} size="sm" color="amberInk" />
-        <Text variant="control" color="secondaryInk">
-          {label}
-        </Text>
-      </Stack>
-      <Text variant={variant}>{value}</Text>
-    </Card>
+    <View style={styles.cell}>
+      <Card accessible role="group" aria-label={`${label}: ${value}`} style={styles.card}>
+        <Stack isRow gap="sm">
+          <Icon name={icon} size="sm" color="amberInk" />
+          <Text variant="control" color="secondaryInk">
+            {label}
+          </Text>
+        </Stack>
+        <Text variant={variant}>{value}</Text>
+      </Card>
+    </View>
   );
 }
 
@@ -57,7 +59,8 @@ export default function SummaryCards({ summary, currency }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   // Two to a line; a card whose figure needs more room takes a line of its own.
-  card: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', gap: spacing.xs },
+  cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs },
 });

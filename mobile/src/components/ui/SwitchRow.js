@@ -12,6 +12,7 @@ export default function SwitchRow({ isOn, onChange, ...rowProps }) {
       onValueChange={onChange}
       hitSlop={spacing.md}
       thumbColor={palettes.light.card}
+      activeThumbColor={palettes.light.card}
       trackColor={{ false: colors.controlOutline, true: colors.amber }}
     />
   );

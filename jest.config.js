@@ -1,0 +1,31 @@
+// The app's tests: rules and the store on Node, screens and services under both phone presets.
+const path = require('node:path');
+
+// Daylight-saving tests need a zone that has it, whatever the machine's own zone is.
+process.env.TZ = 'Europe/Berlin';
+
+function createPhoneProject(platform) {
+  const presetFile = require.resolve(`jest-expo/${platform}/jest-preset`, {
+    paths: [path.join(__dirname, 'mobile')],
+  });
+  return {
+    displayName: platform,
+    preset: path.dirname(presetFile),
+    testMatch: ['<rootDir>/test/{screens,services}/**/*.test.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/test/{config,i18n,lib,store}/**/*.test.js'],
+      transform: {
+        '\\.js$': ['babel-jest', { plugins: ['@babel/plugin-transform-modules-commonjs'] }],
+      },
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

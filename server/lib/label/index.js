@@ -12,7 +12,7 @@ const { buildLines } = require('./layout/lines');
 const { rankByProminence } = require('./layout/prominence');
 const { classifyLine } = require('./layout/roles');
 const { selectTitles } = require('./layout/titles');
-const { correctText } = require('./vocabulary/misreadings');
+const { correctBlock } = require('./vocabulary/misreadings');
 
 /** Returns `{ collection, numbers, blocks, titles }`, or null if `page` shows no drink. */
 function analyzeLabel(page) {
@@ -25,7 +25,7 @@ function analyzeLabel(page) {
 
   // Within one collection, looser matches are safe and words such as "Blonde" become styles.
   const blocks = rankedBlocks.map((block) =>
-    classifyLine({ ...block, text: correctText(block, collection) }, collection),
+    classifyLine({ ...block, text: correctBlock(block, collection) }, collection),
   );
   return { collection, numbers, blocks, titles: selectTitles(blocks) };
 }
@@ -38,7 +38,7 @@ function parseLabel(page) {
 
   const producer = selectProducer(label);
   const producerName = (producer && formatName(producer.text)) || null;
-  const { style, origin } = inferAttributes(label, producerName);
+  const { style, origin } = inferAttributes(label, producer);
   const name = formatName(composeName(label, producer) ?? style ?? '');
   if (!name) return null;
 

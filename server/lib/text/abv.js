@@ -9,8 +9,15 @@ const PROOF_PER_ABV = 2;
 const CONTEXT_LENGTH = 32;
 
 const DIGIT_BY_MISREAD_LETTER = { O: '0', o: '0', I: '1', l: '1', S: '5' };
-const NUMBER_PATTERN =
-  /(?<!\d)(?<!\d[.,])((?:(?<!\p{L})[Il])?\d{1,3}(?:[Oo](?!\p{L}))?)(?:(?:[.,·'’]|[.,] (?=\d ?% ?(?:[Vv][Oo]|[Bb][Yy])))(\d{1,2}|[OoS](?!\p{L})))?(?!\d)/gu;
+const INTEGER = String.raw`(?:(?<!\p{L})[IlS])?\d{1,3}(?:[Oo](?!\p{L}))?`;
+const FRACTION = String.raw`\d{1,2}|[OoS](?!\p{L})`;
+
+// A space after the point is accepted only before "% vol", as "No. 12, 5%" is two numbers.
+const DECIMAL_POINT = String.raw`[.,·'’]|[.,] (?=\d ?% ?(?:[Vv][Oo]|[Bb][Yy]))`;
+const NUMBER_PATTERN = new RegExp(
+  String.raw`(?<!\d[.,]?|\b1/)(${INTEGER})(?:(?:${DECIMAL_POINT})(${FRACTION}))?(?!\d)`,
+  'gu',
+);
 
 const ALCOHOL = String.raw`a[l1i][ck](?:ohol|ool|ol)?`;
 const VOLUME = String.raw`(?:v[o0][l1i](?:umen?)?|obj|v/v|об)`;
@@ -63,12 +70,12 @@ function parseCandidate(text, match) {
   const start = match.index - markerBefore.length;
   const end = numberEnd + unit.length + markerAfter.length;
 
-  const markers = markerBefore + markerAfter;
-  const isExplicit = unit
-    ? markers !== ''
-    : SUFFICIENT_MARKER_PATTERN.test(markers) && !NEXT_PERCENTAGE_PATTERN.test(textAfterMarker);
-  if (isExplicit) {
-    const hasLostDecimalPoint = value > 100 && !fractionText && PERCENT_PATTERN.test(unit);
+  // In "12° alc. 5%" the marker belongs to the second number.
+  const isPercentage = PERCENT_PATTERN.test(unit);
+  const ownsMarkers = isPercentage || !NEXT_PERCENTAGE_PATTERN.test(textAfterMarker);
+  const markers = ownsMarkers ? markerBefore + markerAfter : '';
+  if (unit ? markers !== '' : SUFFICIENT_MARKER_PATTERN.test(markers)) {
+    const hasLostDecimalPoint = value > 100 && !fractionText && isPercentage;
     const abv = hasLostDecimalPoint ? value / 10 : value;
     return abv <= MAX_EXPLICIT_ABV ? { abv, start, end, notation: 'explicit' } : null;
   }
@@ -76,7 +83,7 @@ function parseCandidate(text, match) {
   const hasOtherMeaning =
     OTHER_MEANING_AFTER_PATTERN.test(textAfterUnit) ||
     OTHER_MEANING_BEFORE_PATTERN.test(textBefore);
-  if (!PERCENT_PATTERN.test(unit) || hasOtherMeaning || value > MAX_UNMARKED_ABV) return null;
+  if (!isPercentage || hasOtherMeaning || value > MAX_UNMARKED_ABV) return null;
   return { abv: value, start, end, notation: 'unmarked' };
 }
 

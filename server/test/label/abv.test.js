@@ -17,6 +17,8 @@ const EXPECTED_ABV_BY_TEXT = {
   'Alkoholgehalt: 5,4 %': 5.4,
   'Teor alcoólico 39%': 39,
   '38° GL': 38,
+  'Ležák 12° alk. 5%': 5,
+  '46 1/2% alc/vol (93 proof)': 46.5,
   '5·2%': 5.2,
   '0.0%': 0,
   '90 proof': 45,

@@ -1,21 +1,31 @@
-// Renders a drink label as a photo, for tests that use the real reader.
+// Lays out a drink label, as a photo for the real reader or as the page that it would read.
 const sharp = require('sharp');
 
 const LABEL_WIDTH = 760;
 const LABEL_PADDING = 70;
 const PHOTO_MARGIN = 90;
 const LINE_GAP = 34;
+const CHARACTER_WIDTH_RATIO = 0.6;
 const BACKDROP_COLOR = '#2b2622';
 
 const escapeXml = (text) => text.replace(/[&<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-function buildLabelSvg({ lines, fontFamily, textColor, paperColor }) {
+function positionLines(lines) {
   let baseline = LABEL_PADDING - LINE_GAP;
-  const textElements = lines.map(({ text, fontSize, marginTop = LINE_GAP }) => {
+  return lines.map(({ text, fontSize, marginTop = LINE_GAP, ...line }) => {
     baseline += marginTop + fontSize;
-    return `<text x="50%" y="${baseline}" font-size="${fontSize}">${escapeXml(text)}</text>`;
+    return { ...line, text, fontSize, baseline };
   });
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${LABEL_WIDTH}" height="${baseline + LABEL_PADDING}">
+}
+
+function buildLabelSvg({ lines, fontFamily, textColor, paperColor }) {
+  const positionedLines = positionLines(lines);
+  const height = positionedLines.at(-1).baseline + LABEL_PADDING;
+  const textElements = positionedLines.map(
+    ({ text, fontSize, baseline }) =>
+      `<text x="50%" y="${baseline}" font-size="${fontSize}">${escapeXml(text)}</text>`,
+  );
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${LABEL_WIDTH}" height="${height}">
     <rect width="100%" height="100%" fill="${paperColor}"/>
     <g font-family="${fontFamily}" fill="${textColor}" text-anchor="middle">${textElements.join('')}</g>
   </svg>`;
@@ -45,4 +55,25 @@ function renderLabelImage({
     .toBuffer();
 }
 
-module.exports = { renderLabelImage };
+/** Returns the page for `lines` without reading a photo. A line may set `confidence` and `centerX`. */
+function buildLabelPage(lines) {
+  const boxes = positionLines(lines).map(
+    ({ text, fontSize, baseline, confidence = 0.99, centerX = LABEL_WIDTH / 2 }) => {
+      const halfWidth = (text.length * fontSize * CHARACTER_WIDTH_RATIO) / 2;
+      const [left, right, top] = [centerX - halfWidth, centerX + halfWidth, baseline - fontSize];
+      return {
+        text,
+        confidence,
+        corners: [
+          [left, top],
+          [right, top],
+          [right, baseline],
+          [left, baseline],
+        ],
+      };
+    },
+  );
+  return { width: LABEL_WIDTH, height: 2 * LABEL_WIDTH, boxes };
+}
+
+module.exports = { buildLabelPage, renderLabelImage };

@@ -1,17 +1,12 @@
 // Infers the style and the origin from a label's grapes, appellations, address and brand.
-const { buildNameKey } = require('@aftersip/common/text');
 const { identifyDrink } = require('../../knowledge');
 const usStates = require('../data/usStates.json');
-const { findSpanOfKind, replaceSpans } = require('../vocabulary/spans');
-const { formatName } = require('./formatting');
+const { findSpanOfKind, listSpansOfKind, replaceSpans } = require('../vocabulary/spans');
+const { selectStyle } = require('./style');
 
-const UNITED_STATES = 'United States';
 const STATE_CODE_PATTERN = /\p{L}{3}, ?([A-Z]{2})\.?(?:,? ?(?:\d{5}|U\.?S\.?A)|$)/u;
-const STATE_NAME_PATTERN = new RegExp(`(?:,| in) ?(${Object.values(usStates).join('|')})\\b`, 'i');
 const IMITATION_PATTERN = /^[ -]?(?:style|type|oak)/i;
-
-// Grapes and beer styles have a name in each language, and drinkers use the one on the label.
-const COLLECTIONS_WITH_LOCAL_STYLES = ['Wine', 'Beer'];
+const ADDRESS_KINDS = ['place', 'region', 'appellation', 'boilerplate'];
 
 /** Returns whether `span` would suggest a wrong style or origin for the drink. */
 function isMisleading(span, block, country) {
@@ -27,7 +22,8 @@ function isMisleading(span, block, country) {
   return isDoubtfulRegion && country !== undefined && !span.origin?.endsWith(country.name);
 }
 
-function joinReliableText(blocks, country) {
+function joinReliableText(blocks) {
+  const country = listSpansOfKind(blocks, ['country']).find((span) => span.isExact);
   return blocks
     .map((block) => {
       const misleadingSpans = block.spans.filter((span) => isMisleading(span, block, country));
@@ -36,53 +32,56 @@ function joinReliableText(blocks, country) {
     .join('\n');
 }
 
-/** Returns the origin that an American address gives by its state's name or code, or null. */
-function findUsOrigin(blocks) {
-  for (const { text } of blocks) {
-    const code = STATE_CODE_PATTERN.exec(text)?.[1];
-    const name = STATE_NAME_PATTERN.exec(text)?.[1];
-    const state = usStates[code] ?? (name && formatName(name));
-    if (state) return `${state}, ${UNITED_STATES}`;
-  }
-  return null;
+function identifyBlocks(blocks, collection, producer) {
+  const designations = blocks.filter(({ role }) => role === 'designation');
+  const otherBlocks = blocks.filter(({ role }) => role !== 'designation');
+  return identifyDrink({
+    collection,
+    producer: producer?.isKnown ? producer.text : null,
+    name: joinReliableText([...designations, ...otherBlocks]),
+  });
 }
 
-/** Returns the label's own word for `style`, such as "Garnacha" for Grenache. */
-function findPrintedStyle({ blocks }, style) {
-  const [printedText] = blocks.flatMap(({ text, spans }) =>
-    spans
-      .filter((span) => span.kind === 'style' && span.name === style && span.isExact)
-      .map(({ start, end }) => text.slice(start, end)),
+/** Returns the origin that an address or one country's legal wording gives, or null. */
+function findAddressOrigin(blocks) {
+  const state = blocks
+    .map(({ text }) => usStates[STATE_CODE_PATTERN.exec(text)?.[1]])
+    .find(Boolean);
+  if (state) return `${state}, United States`;
+
+  // "Bière belge" states the origin, whereas "Belgian Wit" names a style.
+  const statement = blocks.find(
+    (block) =>
+      block.spans.length === 2 &&
+      ['country', 'collection'].every((kind) => findSpanOfKind(block, [kind])) &&
+      !/style/i.test(block.text),
   );
-  const isSynonym = printedText && !buildNameKey(style).includes(buildNameKey(printedText));
-  return isSynonym ? formatName(printedText) : style;
-}
+  if (statement) return findSpanOfKind(statement, ['country']).origin;
 
-function selectStyle(label, knownStyle) {
-  if (label.collection === 'Coffee') {
-    const roast = label.blocks.flatMap(({ spans }) => spans).find(({ kind }) => kind === 'roast');
-    return roast?.name ?? knownStyle;
-  }
-  return knownStyle && COLLECTIONS_WITH_LOCAL_STYLES.includes(label.collection)
-    ? findPrintedStyle(label, knownStyle)
-    : knownStyle;
+  // A place in the largest text is part of a name, as in "London Fog".
+  const smallerBlocks = blocks.filter(({ prominence }) => prominence < 1);
+  const isReliable = ({ kind, origin, isExact, isAmbiguous }) =>
+    origin && !isAmbiguous && (isExact || kind !== 'region');
+  return listSpansOfKind(smallerBlocks, ADDRESS_KINDS).find(isReliable)?.origin ?? null;
 }
 
 /** Returns `{ style, origin }`, null where unknown. */
-function inferAttributes(label, producerName) {
+function inferAttributes(label, producer) {
   const blocks = label.blocks.filter((block) => !findSpanOfKind(block, ['importer']));
-  const country = blocks
-    .flatMap(({ spans }) => spans)
-    .find(({ kind, isExact }) => kind === 'country' && isExact);
-  const designations = blocks.filter(({ role }) => role === 'designation');
-  const otherBlocks = blocks.filter(({ role }) => role !== 'designation');
-  const { style, origin } = identifyDrink({
-    collection: label.collection,
-    producer: producerName,
-    name: joinReliableText(designations, country),
-    description: joinReliableText(otherBlocks, country),
-  });
-  return { style: selectStyle(label, style), origin: origin ?? findUsOrigin(blocks) };
+
+  // Prose mentions casks and flavours, and "Porter Creek" is no porter, so these only fill gaps.
+  const isIncidental = (block) =>
+    block.role === 'prose' || (block === producer?.block && !producer.isKnown);
+  const primary = identifyBlocks(
+    blocks.filter((block) => !isIncidental(block)),
+    label.collection,
+    producer,
+  );
+  const fallback = identifyBlocks(blocks, label.collection, producer);
+  return {
+    style: selectStyle(label, primary.style ?? fallback.style),
+    origin: primary.origin ?? fallback.origin ?? findAddressOrigin(blocks),
+  };
 }
 
 module.exports = { inferAttributes };

@@ -9,7 +9,7 @@ const ABV_RANGES = {
   Cocktails: { min: 0, max: 39 },
   Other: { min: 0, max: 22 },
 };
-const IMPLAUSIBLE_ABV_FACTOR = 0.1;
+const IMPLAUSIBLE_ABV_FACTOR = 0.35;
 const NUMBER_VOTE_WEIGHT = 1.5;
 
 function listNumberVotes({ abv, vintage }) {

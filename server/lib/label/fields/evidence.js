@@ -1,9 +1,9 @@
 // Decides whether the text in a photo is that of a drink's label.
-const { findSpanOfKind } = require('../vocabulary/spans');
+const { findSpanOfKind, listSpansOfKind } = require('../vocabulary/spans');
 
 // One clear vote reaches the minimum. An ambiguous or misread word needs support.
-const MIN_EVIDENCE = 2.6;
-const NUMBER_EVIDENCE = 1.5;
+const MIN_EVIDENCE = 2.2;
+const SUPPORT_EVIDENCE = 1.5;
 
 // Cocktails are named after places and everyday things, so a name alone proves little.
 const COCKTAIL_FACTOR = 0.4;
@@ -32,9 +32,13 @@ function hasDrinkEvidence(blocks, votes, numbers) {
   if (blocks.some(isOtherProduct)) return false;
   if (numbers.hasBottleSize) return true;
 
-  const numberCount = [numbers.abv || numbers.vintage, numbers.hasVolume].filter(Boolean).length;
+  const hasAlcoholNotice = listSpansOfKind(blocks, ['alcoholNotice']).length > 0;
+  const supportCount = [
+    numbers.abv || numbers.vintage,
+    numbers.hasVolume || hasAlcoholNotice,
+  ].filter(Boolean).length;
   const wordEvidence = votes.reduce((total, vote) => total + getVoteEvidence(vote), 0);
-  return wordEvidence + numberCount * NUMBER_EVIDENCE >= MIN_EVIDENCE;
+  return wordEvidence + supportCount * SUPPORT_EVIDENCE >= MIN_EVIDENCE;
 }
 
 module.exports = { hasDrinkEvidence };

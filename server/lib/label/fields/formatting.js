@@ -48,14 +48,18 @@ function capitalizeWord(word, offset, text) {
   return lowercaseWord.replace(/^\p{L}|(?<=^mc)\p{L}/gu, (letter) => letter.toUpperCase());
 }
 
-/** Returns `text` as a field's value: "CHATEAU DE L'ETANG," becomes "Château de l'Etang". */
-function formatName(text) {
-  return restoreSpelling(text.slice(0, MAX_NAME_LENGTH).replace(LOST_SPACE_PATTERN, ' '))
-    .replace(AMPERSAND_PATTERN, ' & ')
-    .replace(EDGE_PUNCTUATION_PATTERN, '')
-    .replace(LETTER_RUN_PATTERN, capitalizeWord)
-    .slice(0, MAX_NAME_LENGTH)
-    .trim();
+function trimPunctuation(text) {
+  return text.replace(EDGE_PUNCTUATION_PATTERN, '');
 }
 
-module.exports = { formatName };
+/** Returns `text` as a field's value: "CHATEAU DE L'ETANG," becomes "Château de l'Etang". */
+function formatName(text) {
+  const spacedText = text.replace(LOST_SPACE_PATTERN, ' ').replace(AMPERSAND_PATTERN, ' & ');
+  const name = trimPunctuation(restoreSpelling(spacedText)).replace(
+    LETTER_RUN_PATTERN,
+    capitalizeWord,
+  );
+  return trimPunctuation(name.slice(0, MAX_NAME_LENGTH));
+}
+
+module.exports = { formatName, trimPunctuation };

@@ -3,6 +3,7 @@ const { buildNameKey } = require('@aftersip/common/text');
 const { isRepetition } = require('../layout/titles');
 const { findSpanOfKind } = require('../vocabulary/spans');
 const { findDesignations } = require('./designations');
+const { trimPunctuation } = require('./formatting');
 
 const SPIRIT_COLLECTIONS = ['Whisky', 'Spirits'];
 
@@ -17,8 +18,11 @@ const MIN_STYLE_TO_PLACE_RATIO = 0.7;
 /** Returns whether `title` is the producer again, or a lesser one such as its parent company. */
 function isProducerTitle(title, producer) {
   if (title === producer.block || isRepetition(title.key, buildNameKey(producer.text))) return true;
-  const marker = findSpanOfKind(title, ['producer', 'producerPrefix', 'producerSuffix']);
-  return marker?.isAmbiguous === false && title.prominence < producer.block.prominence;
+  const hasProducerSpan = title.spans.some(
+    ({ kind, isAmbiguous }) =>
+      kind === 'producerSuffix' || (['producer', 'producerPrefix'].includes(kind) && !isAmbiguous),
+  );
+  return hasProducerSpan && title.prominence < producer.block.prominence;
 }
 
 function findProductTitle(titles, producer, { style, qualifiers }) {
@@ -38,12 +42,17 @@ function listTextsInReadingOrder(blocks) {
     .map((block) => block.text);
 }
 
+/** A spirit always goes by its brand; another drink does if the brand is the larger text. */
+function isNamedByBrand(collection, { block, brand }, title) {
+  if (block.role !== 'title') return false;
+  const isBareBrand = brand === block.text;
+  return (
+    block.prominence > title.prominence || (isBareBrand && SPIRIT_COLLECTIONS.includes(collection))
+  );
+}
+
 function listTitledNameParts({ collection }, producer, title, { style, place }) {
-  const needsBrand =
-    producer &&
-    (SPIRIT_COLLECTIONS.includes(collection)
-      ? producer.block.role === 'title' && producer.brand === producer.block.text
-      : producer.block.prominence > title.prominence);
+  const needsBrand = producer && isNamedByBrand(collection, producer, title);
   const needsStyle =
     COLLECTIONS_NAMED_BY_STYLE.includes(collection) && !findSpanOfKind(title, ['style', 'region']);
   const needsPlace = place?.prominence > title.prominence;
@@ -55,10 +64,6 @@ function listTitledNameParts({ collection }, producer, title, { style, place }) 
 }
 
 function listUntitledNameParts({ collection, numbers }, producer, { style, place, qualifiers }) {
-  const isEstate =
-    producer?.block.role === 'title' && findSpanOfKind(producer.block, ['estatePrefix']);
-  if (isEstate) return [producer.brand, style?.text];
-
   const isNamedByPlace =
     place && !(style?.prominence > MIN_STYLE_TO_PLACE_RATIO * place.prominence);
   const isIdentifiedWhisky = collection === 'Whisky' && (numbers.age || qualifiers.length > 0);
@@ -69,6 +74,24 @@ function listUntitledNameParts({ collection, numbers }, producer, { style, place
   ];
 }
 
+function listNameParts(label, producer) {
+  const designations = findDesignations(label);
+  const title = findProductTitle(label.titles, producer, designations);
+
+  // An estate's wine is known by the estate's name, without its appellation.
+  const isEstateWine =
+    producer?.block.role === 'title' &&
+    findSpanOfKind(producer.block, ['estatePrefix']) &&
+    !(
+      title &&
+      (title.prominence > producer.block.prominence || findSpanOfKind(title, ['cuveePrefix']))
+    );
+  if (isEstateWine) return [producer.brand, designations.style?.text];
+  return title
+    ? listTitledNameParts(label, producer, title, designations)
+    : listUntitledNameParts(label, producer, designations);
+}
+
 function selectNumber({ collection, numbers }) {
   if (collection === 'Wine') return numbers.vintage ?? numbers.age ?? numbers.nameNumber;
   return (SPIRIT_COLLECTIONS.includes(collection) && numbers.age) || numbers.nameNumber;
@@ -77,20 +100,15 @@ function selectNumber({ collection, numbers }) {
 function joinDistinctParts(parts) {
   let name = '';
   for (const part of parts.filter(Boolean)) {
-    if (!buildNameKey(name).includes(buildNameKey(part))) name += ` ${part.trim()}`;
+    if (!buildNameKey(name).includes(buildNameKey(part))) name += ` ${trimPunctuation(part)}`;
   }
   return name.trim();
 }
 
 /** Returns the unformatted name of the drink on `label`, or null if nothing on it can serve. */
 function composeName(label, producer) {
-  const designations = findDesignations(label);
-  const title = findProductTitle(label.titles, producer, designations);
-  const parts = title
-    ? listTitledNameParts(label, producer, title, designations)
-    : listUntitledNameParts(label, producer, designations);
-  const name =
-    joinDistinctParts(parts) || label.blocks.find(({ role }) => role === 'designation')?.text;
+  const largestDesignation = label.blocks.find(({ role }) => role === 'designation');
+  const name = joinDistinctParts(listNameParts(label, producer)) || largestDesignation?.text;
   return name ? joinDistinctParts([name, selectNumber(label)]) : null;
 }
 

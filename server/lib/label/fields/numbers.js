@@ -1,6 +1,9 @@
 // Reads a label's numbers (ABV, contents, vintage, age) and removes them from its text.
 const { findAbv } = require('../../text/abv');
 
+const MIN_UNMARKED_ABV_CONFIDENCE = 0.8;
+const BLEND_PATTERN = /%[^%]*%/;
+
 const VOLUME_PATTERN =
   /(?<![\d.,])\d[\dO]{0,3}(?:[.,]\d{1,3})? ?(?:[mc][l1i]|l|lt|lit(?:re|er|ro)s?|f[l1i]\.? ?[o0]z|pint)\.? ?[e℮]?(?!\p{L})/giu;
 const WEIGHT_PATTERN =
@@ -15,9 +18,11 @@ const NON_VINTAGE_CONTEXT_PATTERN =
   /(?:\b(?:est[abd'.]{0,4}|established|since|anno|dal|seit|sinds|gegr\p{L}{0,5}|depuis|desde|f[ou]{1,2}nd\p{L}{2,4}|before|end|exp|batch|lot|no|medal|d'or|concours|awards?)|n°)[\s.:]{0,3}(?:[ie][nm]\s?)?$/iu;
 const CONTEXT_LENGTH = 24;
 
+const AGES_BY_WORD = { eight: 8, ten: 10, twelve: 12, fifteen: 15, sixteen: 16, eighteen: 18 };
+const AGE_NUMBER = [String.raw`\d{1,2}`, ...Object.keys(AGES_BY_WORD)].join('|');
 const AGE_UNIT = String.raw`years?|yrs?|a[nñ]os|ans|anni|jahre`;
 const AGE_PATTERN = new RegExp(
-  String.raw`(?:aged\s?)?(?<!\d|over\s)(\d{1,2})[\s-]?(?:aged\s)?(${AGE_UNIT})(?:[\s-]?(?:old|d'[aâ]ge|alt))?(?!\p{L})`,
+  String.raw`(?:aged\s?)?(?<!\d|over\s)(${AGE_NUMBER})[\s-]?(?:aged\s)?(${AGE_UNIT})(?:[\s-]?(?:old|d'[aâ]ge|alt))?(?!\p{L})`,
   'giu',
 );
 const BARE_AGE_PATTERN = /^(?:aged ?)?(1[0-8]|2[015]|30)$/i;
@@ -29,11 +34,15 @@ const MIN_BARE_NUMBER_SIZE = 1;
 
 const PRICE_PATTERN = /(?:[$€£] ?\d{1,3}|\d[.,]\d\d ?[€$]?)$/gm;
 
+/** A bare percentage counts only if it was read clearly and is not one share of a blend. */
+function findLineAbv({ text, confidence }) {
+  const match = findAbv(text);
+  const isDoubtful = confidence < MIN_UNMARKED_ABV_CONFIDENCE || BLEND_PATTERN.test(text);
+  return match?.notation === 'unmarked' && isDoubtful ? null : match;
+}
+
 function findLabelAbv(lines) {
-  // Percentages that share their line with other percentages are the parts of a blend.
-  const matches = lines
-    .map(({ text }) => ({ ...findAbv(text), isBlend: text.split('%').length > 2 }))
-    .filter(({ notation, isBlend }) => notation && !(notation === 'unmarked' && isBlend));
+  const matches = lines.map(findLineAbv).filter(Boolean);
   return matches.find(({ notation }) => notation === 'explicit') ?? matches.at(-1);
 }
 
@@ -56,7 +65,8 @@ function findBareNumber(lines, pattern, minRelativeSize) {
 function findAgeStatement(text) {
   const [match] = text.matchAll(AGE_PATTERN);
   if (!match) return null;
-  const [, yearCount, unit] = match;
+  const [, number, unit] = match;
+  const yearCount = AGES_BY_WORD[number.toLowerCase()] ?? number;
   return `${yearCount} ${/^y/i.test(unit) ? 'Years' : unit.replace(/anos/i, 'Años')}`;
 }
 
@@ -77,10 +87,14 @@ function readNumbers(lines) {
   };
 }
 
-/** Returns `text` without its ABV, contents, age and years. */
+function removeAbv(text) {
+  const match = findAbv(text);
+  return match ? removeAbv(`${text.slice(0, match.start)} ${text.slice(match.end)}`) : text;
+}
+
+/** Returns `text` without its ABV, proof, contents, age and years. */
 function removeNumbers(text) {
-  const { start, end } = findAbv(text) ?? { start: 0, end: 0 };
-  return `${text.slice(0, start)} ${text.slice(end)}`
+  return removeAbv(text)
     .replace(VOLUME_PATTERN, ' ')
     .replace(WEIGHT_PATTERN, ' ')
     .replace(AGE_PATTERN, ' ')

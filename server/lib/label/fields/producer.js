@@ -1,4 +1,5 @@
 // Finds who made the drink: a known brand, a name with a marker, or a title by its position.
+const { LEGAL_KINDS } = require('../layout/roles');
 const { findSpanOfKind } = require('../vocabulary/spans');
 const { removeDesignation } = require('../layout/titles');
 const { hasListedWord, isDistinctiveWord, splitWords } = require('../vocabulary/words');
@@ -9,9 +10,8 @@ const MARKER_BONUS = 0.3;
 
 const MIN_MARKED_NAME_CONFIDENCE = 0.8;
 const MAX_MARKED_NAME_WORD_COUNT = 6;
-const NAME_END_KINDS = ['legalForm', 'boilerplate', 'credit', 'importer'];
 const NAME_END_PATTERN = /[,，;•·|(]| [-–] |\d{3}/;
-const PRODUCT_KINDS = ['style', 'qualifier', 'descriptor'];
+const PRODUCT_KINDS = ['style', 'qualifier', 'descriptor', 'region', 'country', 'place'];
 const BYLINE_PATTERN = /^(?:by|par) /i;
 
 function findKnownBrand(block, collection) {
@@ -25,12 +25,12 @@ function findKnownBrand(block, collection) {
   const bonus = span.collection === collection ? KNOWN_BRAND_BONUS : 0;
   const isWholeTitle = block.role === 'title' && !findSpanOfKind(block, ['producerSuffix']);
   const brand = isWholeTitle ? block.text : span.name;
-  return { text: span.name, brand, block, score: block.prominence + bonus };
+  return { text: span.name, brand, block, isKnown: true, score: block.prominence + bonus };
 }
 
 /** Returns the offset at which a name that starts at `start` gives way to an address or the like. */
 function findNameEnd({ text, spans }, start) {
-  const endSpan = spans.find((span) => span.start >= start && NAME_END_KINDS.includes(span.kind));
+  const endSpan = spans.find((span) => span.start >= start && LEGAL_KINDS.includes(span.kind));
   const [name] = text.slice(start, endSpan?.start).split(NAME_END_PATTERN);
   return start + name.length;
 }
@@ -52,16 +52,24 @@ function findMarkedName(block) {
   return { text, brand, block, score: block.prominence + MARKER_BONUS };
 }
 
-/** On a wine label, a smaller name below the appellation or the grape is the grower's. */
+/** On a wine label, a smaller name below every designation is the grower's. */
 function isSignature(title, mainTitle, blocks) {
-  return blocks.some(
-    ({ role, top }) => role === 'designation' && top > mainTitle.top && top < title.top,
+  const designations = blocks.filter(
+    ({ role, top }) => role === 'designation' && top > mainTitle.top,
+  );
+  return (
+    designations.length > 0 &&
+    designations.every(
+      ({ top, prominence }) => top < title.top || prominence < title.prominence / 2,
+    )
   );
 }
 
-/** Returns 1 for a title that reads as a person, -1 for one that reads as a product, or else 0. */
-function countProducerCues(title) {
+/** Returns 1 if `title` reads as a person or a firm ("Tern Coffee"), -1 as a product, or else 0. */
+function computeProducerScore(title) {
   if (findSpanOfKind(title, PRODUCT_KINDS) || hasListedWord(title.text, 'productWords')) return -1;
+  const collectionWord = findSpanOfKind(title, ['collection']);
+  if (collectionWord) return collectionWord.start > 0 ? 1 : -1;
   return BYLINE_PATTERN.test(title.text) || hasListedWord(title.text, 'givenNames') ? 1 : 0;
 }
 
@@ -70,15 +78,15 @@ function selectTitleByPosition({ titles, blocks, collection }) {
   const [mainTitle, secondTitle] = candidates;
   if (!secondTitle) return mainTitle;
 
-  const cueDifference = countProducerCues(secondTitle) - countProducerCues(mainTitle);
-  if (cueDifference !== 0) return cueDifference > 0 ? secondTitle : mainTitle;
+  const scoreDifference = computeProducerScore(secondTitle) - computeProducerScore(mainTitle);
+  if (scoreDifference !== 0) return scoreDifference > 0 ? secondTitle : mainTitle;
   if (collection === 'Wine' && isSignature(secondTitle, mainTitle, blocks)) return secondTitle;
   return secondTitle.top < mainTitle.top ? secondTitle : mainTitle;
 }
 
 /**
- * Returns `{ text, brand, block }`, or null. `text` is the producer in full ("Tern Brewing Co"),
- * and `brand` is what its block gives to the drink's name ("Tern", or "Tern Pale Ale").
+ * Returns `{ text, brand, block, isKnown? }`, or null. `text` is the producer in full, such as
+ * "Tern Brewing Co". `brand` is what its block gives to the drink's name, such as "Tern".
  */
 function selectProducer(label) {
   const [bestCandidate] = label.blocks

@@ -3,6 +3,11 @@
 // Terms name a drink or its source. The other spans, such as "brewed by", only accompany one.
 const TERM_WEIGHTS = { style: 3, collection: 3, roast: 3, producer: 3, region: 2 };
 const PHRASE_WEIGHT = 2;
+
+// A phrase this long does not arise by chance, even if it was misread.
+const MIN_LONG_PHRASE_LENGTH = 11;
+const LONG_PHRASE_WEIGHT = 3;
+
 const INEXACT_FACTOR = 0.6;
 const PROSE_FACTOR = 0.4;
 
@@ -23,11 +28,15 @@ function isModifier(span, block) {
   );
 }
 
+function getBaseWeight({ kind, name, isExact }) {
+  if (!(kind in TERM_WEIGHTS) && name.length >= MIN_LONG_PHRASE_LENGTH) return LONG_PHRASE_WEIGHT;
+  return (TERM_WEIGHTS[kind] ?? PHRASE_WEIGHT) * (isExact ? 1 : INEXACT_FACTOR);
+}
+
 function computeWeight(span, block) {
-  const isStyleLine = span.kind === 'style' && block.role === 'designation';
-  let weight = (TERM_WEIGHTS[span.kind] ?? PHRASE_WEIGHT) * (1 + block.prominence);
+  const isStyleLine = ['style', 'qualifier'].includes(span.kind) && block.role === 'designation';
+  let weight = getBaseWeight(span) * (1 + block.prominence);
   if (span.isAmbiguous) weight *= isStyleLine ? AMBIGUOUS_DESIGNATION_FACTOR : AMBIGUOUS_FACTOR;
-  if (!span.isExact) weight *= INEXACT_FACTOR;
   if (block.role === 'prose') weight *= PROSE_FACTOR;
   if (isModifier(span, block)) weight *= MODIFIER_FACTOR;
   return weight;

@@ -2,6 +2,7 @@
 const { computeSizeRatio, mergeLines } = require('./lines');
 const { removeNumbers } = require('../fields/numbers');
 const { PREFIX_KINDS, classifyLine } = require('./roles');
+const { correctLine } = require('../vocabulary/misreadings');
 const { findSpanOfKind, findSpans } = require('../vocabulary/spans');
 const { isParticle, splitWords } = require('../vocabulary/words');
 
@@ -15,11 +16,11 @@ const MAX_STACKED_WORD_COUNT = 4;
 const MIN_TITLE_PART_CONFIDENCE = 0.75;
 const MAX_BLOCK_TEXT_LENGTH = 120;
 
-const CONNECTOR_LINE_PATTERN = /^(?:&|of|d[aeiou]|de[ls]|de la|della)$/i;
+const NAMING_ROLES = ['title', 'designation'];
+const CONNECTOR_PATTERN = /^(?:&|of|d[aeiou]|de[ls]|de la|della)$/i;
 
-const isConnectorLine = (block) => CONNECTOR_LINE_PATTERN.test(block.text);
-const endsWithParticle = (block) =>
-  block.text.endsWith('&') || isParticle(block.text.split(' ').at(-1));
+const isConnectorLine = (block) => CONNECTOR_PATTERN.test(block.text);
+const endsWithConnector = (block) => CONNECTOR_PATTERN.test(block.text.split(' ').at(-1));
 
 function isDirectlyAbove(upper, lower) {
   const overlap = Math.min(upper.right, lower.right) - Math.max(upper.left, lower.left);
@@ -55,9 +56,9 @@ function isTitlePart(block) {
   return !block.spans.some(({ kind, isAmbiguous }) => kind === 'producer' && !isAmbiguous);
 }
 
-function isJoinedByParticle(upper, lower) {
-  if (upper.role !== 'title') return false;
-  return endsWithParticle(upper) ? lower.role === 'title' : isConnectorLine(lower);
+function isJoinedByConnector(upper, lower) {
+  if (!NAMING_ROLES.includes(upper.role) || /^\p{Ll}/u.test(upper.text)) return false;
+  return endsWithConnector(upper) ? NAMING_ROLES.includes(lower.role) : isConnectorLine(lower);
 }
 
 function isWrappedTitle(upper, lower) {
@@ -78,7 +79,7 @@ function isWrappedTitle(upper, lower) {
 
 function isSamePhrase(upper, lower) {
   if (upper.text.length + lower.text.length > MAX_BLOCK_TEXT_LENGTH) return false;
-  return [isWrappedTerm, isMarkerAndName, isJoinedByParticle, isWrappedTitle].some((isJoined) =>
+  return [isWrappedTerm, isMarkerAndName, isJoinedByConnector, isWrappedTitle].some((isJoined) =>
     isJoined(upper, lower),
   );
 }
@@ -87,7 +88,8 @@ function isSamePhrase(upper, lower) {
 function buildBlocks(lines) {
   const lineBlocks = lines
     .map((line) => classifyLine({ ...line, text: removeNumbers(line.text) }))
-    .filter((block) => block.text !== '');
+    .filter((block) => block.text !== '')
+    .map((block) => classifyLine({ ...block, text: correctLine(block) }));
 
   const blocks = [];
   for (const lower of lineBlocks) {

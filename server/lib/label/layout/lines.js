@@ -5,7 +5,7 @@ const MIN_CONFIDENCE = 0.6;
 
 // These limits bound the stages that compare every line with every other.
 const MAX_BOX_COUNT = 80;
-const MAX_BOX_TEXT_LENGTH = 200;
+const MAX_BOX_TEXT_LENGTH = 140;
 
 // The height of a box over the width of one character: typical, and the plausible range.
 const TYPICAL_ASPECT_RATIO = 1.6;

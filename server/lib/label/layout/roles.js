@@ -1,10 +1,16 @@
 // Decides what part a piece of text plays on a label.
 const { buildNameKey } = require('@aftersip/common/text');
-const { isMisreadBoilerplate } = require('../vocabulary/misreadings');
 const { findSpanOfKind, findSpans, replaceSpans } = require('../vocabulary/spans');
 const { isDistinctiveWord, isParticle, splitWords } = require('../vocabulary/words');
 
-const LEGAL_KINDS = ['boilerplate', 'credit', 'importer', 'legalForm'];
+const LEGAL_KINDS = [
+  'alcoholNotice',
+  'appellation',
+  'boilerplate',
+  'credit',
+  'importer',
+  'legalForm',
+];
 const PREFIX_KINDS = ['estatePrefix', 'producerPrefix', 'cuveePrefix'];
 const DESIGNATION_KINDS = [
   'style',
@@ -53,10 +59,19 @@ function hasMarkedName(block) {
   return splitWords(block.text.slice(prefix?.end, suffix?.start)).some(isDistinctiveWord);
 }
 
+/** The largest text is a name even if it has a comma or a word of boilerplate: "Brewed Awake". */
+function isHeadline({ text, spans, prominence = 0 }) {
+  const hasLegalPhrase = spans.some(
+    ({ kind, name, isExact }) =>
+      LEGAL_KINDS.includes(kind) && (kind !== 'boilerplate' || name.includes(' ') || !isExact),
+  );
+  return prominence === 1 && splitWords(text).length <= MAX_TITLE_WORD_COUNT && !hasLegalPhrase;
+}
+
 function selectRole(block) {
   const hasName = block.unknownWords.length > 0 || hasMarkedName(block);
+  if (hasName && isHeadline(block)) return 'title';
   if (findSpanOfKind(block, LEGAL_KINDS)) return 'legal';
-  if (hasName && isMisreadBoilerplate(block)) return 'legal';
   if (hasName && isProse(block)) return 'prose';
   if (hasName || findSpanOfKind(block, ['producer'])) return 'title';
   if (NUMBERED_NAME_PATTERN.test(block.text)) return 'title';
@@ -79,4 +94,4 @@ function classifyLine(line, collection = null) {
   return { ...block, role: selectRole(block) };
 }
 
-module.exports = { DESIGNATION_KINDS, PREFIX_KINDS, classifyLine };
+module.exports = { DESIGNATION_KINDS, LEGAL_KINDS, PREFIX_KINDS, classifyLine };

@@ -2,6 +2,7 @@
 const { findTerms } = require('../../knowledge');
 const { createMatcher } = require('../../knowledge/matcher');
 const { matchShortNames } = require('../../knowledge/terms');
+const { ambiguousPhrases } = require('../data/words.json');
 
 const PHRASE_GROUPS = [
   ...require('../data/boilerplate.json'),
@@ -9,18 +10,33 @@ const PHRASE_GROUPS = [
   ...require('../data/producerMarkers.json'),
   ...require('../data/qualifiers.json'),
 ];
+const PLACE_GROUPS = [
+  ...require('../data/cities.json'),
+  {
+    kind: 'place',
+    country: 'United States',
+    phrases: Object.values(require('../data/usStates.json')),
+  },
+];
 
 // A longer run of letters has probably lost its spaces. A shorter one is a word of its own.
 const MIN_UNSPACED_RUN_LENGTH = 12;
 
-const matchPhrases = createMatcher(
-  PHRASE_GROUPS.flatMap(({ phrases, ...group }) => phrases.map((name) => ({ ...group, name }))),
-  (entry) => [entry.name],
-);
+function createPhraseMatcher(groups) {
+  const entries = groups.flatMap(({ phrases, ...group }) =>
+    phrases.map((name) => ({ ...group, name })),
+  );
+  return createMatcher(entries, (entry) => [entry.name]);
+}
+
+const matchPhrases = createPhraseMatcher(PHRASE_GROUPS);
+const matchPlaces = createPhraseMatcher(PLACE_GROUPS);
 
 function createSpan({ entry, ...match }) {
-  const { kind, name, collection = null, origin = null } = entry;
-  return { kind, name, collection, origin, ...match };
+  const { kind, name, collection = null, country = null } = entry;
+  const origin = kind === 'place' ? `${name}, ${country}` : (entry.origin ?? country);
+  const isAmbiguous = match.isAmbiguous || ambiguousPhrases.includes(name);
+  return { kind, name, collection, origin, ...match, isAmbiguous };
 }
 
 const getSpanLength = ({ start, end }) => end - start;
@@ -49,6 +65,7 @@ function findSpans(text, collection = null) {
     ...matchPhrases(text).map(createSpan),
     ...findTerms(text),
     ...matchShortNames(text, collection).map(createSpan),
+    ...matchPlaces(text).map(createSpan),
   ]
     .filter((span) => !isInsideWord(text, span))
     .sort(
@@ -68,6 +85,11 @@ function findSpanOfKind(block, kinds) {
   return block.spans.find((span) => kinds.includes(span.kind));
 }
 
+/** Returns the spans of all `blocks` whose kind is one of `kinds`. */
+function listSpansOfKind(blocks, kinds) {
+  return blocks.flatMap((block) => block.spans).filter((span) => kinds.includes(span.kind));
+}
+
 /** Returns `text` with each of `spans`, which are in text order, replaced by `getReplacement`. */
 function replaceSpans(text, spans, getReplacement) {
   return spans.reduceRight(
@@ -76,4 +98,4 @@ function replaceSpans(text, spans, getReplacement) {
   );
 }
 
-module.exports = { findSpanOfKind, findSpans, getAdjacentLetters, replaceSpans };
+module.exports = { findSpanOfKind, findSpans, getAdjacentLetters, listSpansOfKind, replaceSpans };

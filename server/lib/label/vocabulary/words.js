@@ -2,23 +2,12 @@
 const { buildNameKey } = require('@aftersip/common/text');
 const words = require('../data/words.json');
 
-const MIN_CROPPED_WORD_LENGTH = 7;
-const CROPPED_LETTER_COUNTS = [1, 2, 3];
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
 const LETTER_RUN_PATTERN = /\p{L}{3}/u;
-
-/** A word on an arc or at the edge of a bottle loses its first or last letters. */
-function listCroppedForms(word) {
-  return CROPPED_LETTER_COUNTS.flatMap((count) => [
-    word.slice(count),
-    word.slice(0, -count),
-  ]).filter((form) => form.length >= MIN_CROPPED_WORD_LENGTH);
-}
-
 const PARTICLES = new Set([...words.articles, ...words.connectors]);
-const FILLER_WORDS = new Set(
-  words.fillerWords.flatMap((word) => [word, ...listCroppedForms(word)]),
-);
+
+// A word on an arc or at the edge of a bottle loses letters. This many still identify it.
+const MIN_CROPPED_WORD_LENGTH = 8;
 
 function splitWords(text) {
   return text.match(WORD_PATTERN) ?? [];
@@ -29,10 +18,15 @@ function isParticle(word) {
   return PARTICLES.has(buildNameKey(word));
 }
 
-function isDistinctiveWord(word) {
-  return (
-    LETTER_RUN_PATTERN.test(word) && !isParticle(word) && !FILLER_WORDS.has(buildNameKey(word))
+function isFiller(word) {
+  const key = buildNameKey(word);
+  return words.fillerWords.some((fillerWord) =>
+    key.length >= MIN_CROPPED_WORD_LENGTH ? fillerWord.includes(key) : fillerWord === key,
   );
+}
+
+function isDistinctiveWord(word) {
+  return LETTER_RUN_PATTERN.test(word) && !isParticle(word) && !isFiller(word);
 }
 
 /** Returns whether `text` has a word of the list `listName` in words.json. */

@@ -70,8 +70,11 @@ function findDrinkWords(text) {
     .filter(({ kind }) => kind === 'drinks');
 }
 
-function getCertainty(parts) {
-  if (!parts) return 'partial';
+function getCertainty(parts, sectionParts) {
+  if (!parts)
+    return sectionParts.some((part) => part.isTitle && part.kind === 'drinks')
+      ? 'titled'
+      : 'partial';
   const isCategory =
     parts.some((part) => part.isTitle) || parts.every((part) => part.kind || part.isConnector);
   return isCategory ? 'category' : 'generic';
@@ -95,7 +98,7 @@ function parseHeading(text) {
   return {
     kind: hasDrinks && !endsInExtras ? 'drinks' : sectionParts.at(-1).kind,
     collections: [...new Set(sectionParts.flatMap((part) => part.collections))],
-    certainty: getCertainty(allParts),
+    certainty: getCertainty(allParts, sectionParts),
   };
 }
 

@@ -26,6 +26,8 @@ const isTight = ({ line, profile }) =>
 const isSpaced = ({ line, profile }) =>
   line.gapAbove > profile.narrowGap + GAP_TOLERANCE &&
   line.gapAbove > (profile.wideGap + profile.narrowGap) / 2;
+const isGrouped = ({ line, entry, next }) =>
+  line.gapAbove + GAP_TOLERANCE / 2 < Math.min(entry.nameLine.gapAbove, next?.gapAbove ?? Infinity);
 const isDetached = ({ line, profile }) => line.gapAbove > profile.narrowGap + DETACHED_GAP;
 const isIndented = (line, other) =>
   line.indent - other.indent > MIN_INDENT &&
@@ -39,7 +41,28 @@ const hasHeadingWords = (line) =>
 const HEADING_CUES = [
   [-3.5, always],
   [6, ({ line }) => isCategory(line)],
-  [2, ({ line }) => !isCategory(line) && hasHeadingWords(line)],
+  [1.5, ({ line }) => !isCategory(line) && hasHeadingWords(line)],
+  [1.5, ({ line }) => line.heading?.certainty === 'titled'],
+  [1, ({ line }) => line.heading?.certainty === 'generic' || line.isSubheading],
+  [
+    -1.5,
+    ({ line, next, profile }) =>
+      !isCategory(line) &&
+      next &&
+      !isLarger(line, next) &&
+      isSameCase(line, next) &&
+      !(profile.isPriced && hasPrice(next)) &&
+      !next.isTabular,
+  ],
+  [
+    1,
+    ({ line, lastHeading, profile }) =>
+      lastHeading &&
+      isSameSize(line, lastHeading) &&
+      isSameCase(line, lastHeading) &&
+      isLarger(line, { fontSize: profile.nameFontSize }),
+  ],
+  [-1, ({ line, next }) => !isCategory(line) && next?.isProse],
   [2.5, (context) => getFontRatio(context) > FONT_RATIOS.large],
   [2, (context) => getFontRatio(context) > FONT_RATIOS.huge],
   [-2, (context) => getFontRatio(context) < 1 / FONT_RATIOS.distinct],
@@ -61,11 +84,24 @@ const HEADING_CUES = [
   [
     4,
     ({ line, next, profile }) =>
-      isCategory(line) &&
+      line.heading &&
+      line.heading.certainty !== 'partial' &&
       hasPrice(line) &&
       next &&
       !hasPrice(next) &&
-      (!profile.isPriced || isLarger(line, { fontSize: profile.nameFontSize })),
+      !next.isProse &&
+      !isCategory(next) &&
+      (isCategory(line) || isLarger(line, { fontSize: profile.nameFontSize })),
+  ],
+  [
+    1.5,
+    ({ line, next, profile }) =>
+      hasHeadingWords(line) && !hasPrice(line) && profile.isPriced && next?.price && !next.isProse,
+  ],
+  [
+    1,
+    ({ line, profile }) =>
+      hasHeadingWords(line) && line.gapAbove > profile.wideGap + GAP_TOLERANCE / 2,
   ],
   [-3, ({ line }) => hasAbv(line)],
   [-3, ({ line }) => line.isTabular],
@@ -73,6 +109,11 @@ const HEADING_CUES = [
   [-2, ({ line }) => line.isProse && !isCategory(line)],
   [-2, ({ line, profile }) => line.letterCase === 'lower' && profile.hasCapitalizedNames],
   [-1, ({ previous, next }) => previous && !next],
+  [
+    -3,
+    ({ line, previous, next }) =>
+      previous && isCategory(previous) && (!next || isCategory(next)) && isSameSize(line, previous),
+  ],
 ];
 
 const NAME_CUES = [
@@ -85,14 +126,27 @@ const NAME_CUES = [
   [-1, ({ line, profile }) => line.letterCase !== 'upper' && profile.hasUpperCaseNames],
   [-1, (context) => getFontRatio(context) < 1 / FONT_RATIOS.large],
   [-3, ({ line }) => line.text.startsWith('(')],
+  [-3, (context) => getFontRatio(context) > FONT_RATIOS.huge && !hasPrice(context.line)],
   [-1.5, ({ previous }) => previous?.endsMidPhrase],
+  [
+    -1.5,
+    ({ line }) =>
+      line.detailKind === 'origin' && line.endsWithPlace && line.price === null && !line.isTabular,
+  ],
+  [-1, ({ line, profile }) => line.letterCase === 'sentence' && profile.hasTitleCaseNames],
+  [-1, ({ line }) => line.details.length >= 2 && !line.isTabular && line.price === null],
+  [1, ({ line, next }) => next && line.gapAbove > next.gapAbove + GAP_TOLERANCE],
 ];
 
 const CONTINUATION_CUES = [
-  [-3, always],
-  [-3, ({ line }) => !line.canWrap],
+  [-4, always],
+  [-3, ({ line }) => !line.isPhotographed],
   [3, ({ line, previous }) => previous.endsMidPhrase || line.text.startsWith('&')],
-  [2.5, isTight],
+  [1.5, isTight],
+  [1.5, isGrouped],
+  [2, ({ line }) => line.mayBeWrapped],
+  [0.5, ({ previous, profile }) => previous.text.length >= profile.longNameLength],
+  [-1, ({ previous }) => hasHeadingWords(previous) && !hasPrice(previous)],
   [-3, isSpaced],
   [1.5, ({ line, previous }) => line.price !== null && !hasPrice(previous)],
   [1, ({ line, previous }) => line.text.length < previous.text.length / 2],
@@ -104,7 +158,10 @@ const CONTINUATION_CUES = [
   [
     -3,
     ({ line, previous }) =>
-      previous.details.length > 0 || previous.foldedPrice !== null || line.hasListMarker,
+      previous.details.length > 0 ||
+      previous.foldedPrice !== null ||
+      line.hasListMarker ||
+      line.isTabular,
   ],
   [-1.5, ({ previousRole }) => previousRole === 'continuation'],
   [-6, (context) => repeatsPrice(context) || repeatsAbv(context)],
@@ -112,8 +169,18 @@ const CONTINUATION_CUES = [
 
 const DESCRIPTION_CUES = [
   [-2, always],
-  [2, ({ line, entry }) => isLarger(entry.nameLine, line)],
-  [1, ({ line, entry }) => isLarger(entry.nameLine, line, FONT_RATIOS.large)],
+  [1, ({ line, entry }) => isLarger(entry.nameLine, line)],
+  [
+    1,
+    (context) =>
+      isLarger(context.entry.nameLine, context.line) &&
+      getFontRatio(context) < 1 / FONT_RATIOS.distinct,
+  ],
+  [
+    -2,
+    ({ line, previous, previousRole }) =>
+      previousRole === 'description' && isLarger(line, previous, FONT_RATIOS.large),
+  ],
   [-2, ({ line, entry }) => isLarger(line, entry.nameLine) && !line.isProse],
   [
     -2,
@@ -130,12 +197,39 @@ const DESCRIPTION_CUES = [
       line.detailKind !== entry.nameLine.detailKind &&
       line.detailKind !== 'producer',
   ],
+  [1.5, ({ line, entry }) => line.isCompany && !entry.nameLine.isCompany && !entry.hasPrice],
+  // A price after a description ends the entry.
+  [-2, ({ previous, previousRole }) => previousRole === 'description' && hasPrice(previous)],
   [1.5, ({ line, entry }) => hasAbv(line) && !entry.hasAbv],
   [1.5, ({ line, entry }) => entry.nameLine.hasListMarker && !line.hasListMarker],
   [1, ({ line, entry }) => isIndented(line, entry.nameLine)],
   [1, isTight],
+  [1.5, isGrouped],
+  [1, ({ line, entry }) => line.details.length > entry.nameLine.details.length + 1],
+  [
+    1,
+    ({ line, entry }) =>
+      line.text.length > 1.5 * entry.nameLine.text.length && line.text.length > 25,
+  ],
+  [
+    -1,
+    ({ line, entry }) =>
+      isSameSize(line, entry.nameLine) &&
+      line.letterCase === entry.nameLine.letterCase &&
+      !line.isProse,
+  ],
   [-1.5, isSpaced],
   [-4, isDetached],
+  [2.5, ({ line }) => line.isNotice],
+  [
+    -1,
+    ({ line, previous, previousRole, entry }) =>
+      previousRole === 'description' &&
+      !line.isProse &&
+      !previous.isProse &&
+      isSameSize(line, entry.nameLine) &&
+      line.letterCase === entry.nameLine.letterCase,
+  ],
   [-4, repeatsPrice],
   [-3, repeatsAbv],
   [-2, ({ line, entry }) => line.isTabular && entry.nameLine.isTabular],
@@ -149,11 +243,20 @@ const NOTE_CUES = [
   [-3, ({ line }) => hasAbv(line) || line.isTabular],
 ];
 
+const BYLINE_CUES = [
+  [-6, always],
+  [3, ({ line, next }) => next && isLarger(next, line)],
+  [2.5, ({ line, next }) => next && line.gapAbove > next.gapAbove + GAP_TOLERANCE / 2],
+  [2.5, ({ line }) => line.detailKind === 'producer'],
+  [-4, ({ line }) => line.isProse || hasPrice(line) || hasAbv(line) || line.isTabular],
+];
+
 const CUES_BY_ROLE = {
   name: NAME_CUES,
   heading: HEADING_CUES,
   continuation: CONTINUATION_CUES,
   description: DESCRIPTION_CUES,
+  byline: BYLINE_CUES,
   note: NOTE_CUES,
 };
 

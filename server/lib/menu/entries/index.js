@@ -37,14 +37,16 @@ function buildEntries(columns) {
 
   for (const [columnIndex, { lines, parentRow }] of columns.entries()) {
     let scope = scopesByRow.get(parentRow) ?? { section: UNTITLED_SECTION, tableFields: null };
-    assignRoles(lines, profile).forEach((role, index) => {
+    const roles = assignRoles(lines, profile);
+    roles.forEach((role, index) => {
       const line = lines[index];
       const tableFields = parseTableHeader(line);
       if (tableFields) scope = { ...scope, tableFields };
       else if (role === 'heading') scope = { ...scope, section: openSection(line, scope.section) };
-      else if (role !== 'note') {
+      else if (role !== 'note' && role !== 'byline') {
+        const byline = roles[index - 1] === 'byline' ? lines[index - 1].name : null;
         if (role === 'name' || entries.length === 0)
-          entries.push(createEntry(line, { ...scope, columnIndex }));
+          entries.push(createEntry(line, { ...scope, columnIndex, byline }));
         addLine(entries.at(-1), line, role);
       }
       for (const row of line.rows) scopesByRow.set(row, scope);

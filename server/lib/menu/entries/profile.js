@@ -36,11 +36,17 @@ function buildProfile(columns) {
   return {
     // Without prices the sample includes short descriptions, which are set smaller than names.
     nameFontSize: areNamesPriced ? computeMedian(fontSizes) : computeQuantile(fontSizes, 0.65),
+    longNameLength: computeQuantile(
+      candidates.map((line) => line.text.length),
+      0.7,
+    ),
     narrowGap: computeQuantile(gaps, 0.25),
     wideGap: computeQuantile(gaps, 0.75),
     isPriced: lines.filter(hasPrice).length >= Math.max(2, MIN_PRICED_FRACTION * candidates.length),
     hasUpperCaseNames: isDominant((line) => line.letterCase === 'upper'),
     hasMixedCaseNames: isDominant((line) => line.letterCase !== 'upper'),
+    hasTitleCaseNames:
+      computeFraction(names, (line) => ['title', 'upper'].includes(line.letterCase)) > 0.6,
     hasCapitalizedNames: isDominant((line) => line.letterCase !== 'lower'),
   };
 }

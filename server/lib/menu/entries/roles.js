@@ -7,17 +7,23 @@ const ENTRY_ROLES = ['continuation', 'description'];
 const UNPRICED_ENTRY_PENALTY = 1.5;
 
 function getClosingPenalty(entry, profile) {
-  return entry && !entry.hasPrice && profile.isPriced ? UNPRICED_ENTRY_PENALTY : 0;
+  return entry && !entry.hasPrice && entry.needsPrice && profile.isPriced
+    ? UNPRICED_ENTRY_PENALTY
+    : 0;
 }
 
 function extendPath(path, role, { line, previous, next, profile }) {
   const { entry, lastHeading, role: previousRole } = path;
   const isInsideEntry = ENTRY_ROLES.includes(role);
   if (isInsideEntry && !entry) return null;
+  if (role === 'continuation' && previousRole === 'description') return null;
+  if (previousRole === 'byline' && role !== 'name') return null;
 
   const context = { line, previous, next, profile, entry, lastHeading, previousRole };
   const penalty = isInsideEntry ? 0 : getClosingPenalty(entry, profile);
-  const openEntry = isInsideEntry ? entry : role === 'name' && { nameLine: line };
+  const openEntry = isInsideEntry
+    ? entry
+    : role === 'name' && { nameLine: line, needsPrice: !lastHeading || !hasPrice(lastHeading) };
   return {
     role,
     earlierPath: path,
@@ -25,6 +31,7 @@ function extendPath(path, role, { line, previous, next, profile }) {
     lastHeading: role === 'heading' ? line : lastHeading,
     entry: openEntry && {
       nameLine: openEntry.nameLine,
+      needsPrice: openEntry.needsPrice,
       hasPrice: openEntry.hasPrice || hasPrice(line),
       hasAbv: openEntry.hasAbv || hasAbv(line),
     },

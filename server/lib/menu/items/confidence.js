@@ -1,13 +1,14 @@
 // Estimates the probability that each entry is a drink, from its own text and its surroundings.
-const { computeFraction } = require('../../text/statistics');
+const { computeFraction, computeMedian } = require('../../text/statistics');
 const { collectEvidence } = require('./evidence');
+const { listNeighbors } = require('./neighbors');
 
 // All weights are log-odds.
 const PRIOR = -1;
 const TEXT_WEIGHTS = {
   namesDrink: 2,
   mayNameDrink: 0.75,
-  startsWithBrand: 0.5,
+  isKnownDrink: 1,
   describesDrink: 1,
   describesAlcohol: 1,
   hasAbv: 4,
@@ -22,15 +23,21 @@ const CONTEXT_WEIGHTS = {
   isUnderDrinksHeading: 1,
   isUnderOwnDrinksHeading: 1,
   isUnderOtherHeading: -3.5,
-  lacksPrice: -1.5,
-  isIsolated: -1.5,
+  isBareAmongDetailed: -1.5,
+  isBareAndIsolated: -3,
+  isUnpricedSmallPrint: -2.5,
+  isUnpricedSentence: -2.5,
   isIllegible: -3,
 };
-const NEIGHBOR_WEIGHT = 2.5;
-const NEIGHBOR_RADIUS = 3;
-// An entry whose own score reaches this, in either direction, is a vote on its neighbours.
+// The weights of a unanimous vote by the neighbouring entries, and by all entries of the menu.
+const NEIGHBOR_WEIGHT = 2;
+const MENU_WEIGHT = 1;
+// An entry whose own score reaches this, in either direction, casts a vote.
 const DECISIVE_SCORE = 1.5;
 const MIN_LEGIBLE_CONFIDENCE = 0.65;
+const SMALL_PRINT_RATIO = 0.85;
+// In lines of text.
+const ISOLATING_GAP = 1.5;
 
 function sumWeights(weights, facts) {
   return Object.entries(weights).reduce(
@@ -39,43 +46,69 @@ function sumWeights(weights, facts) {
   );
 }
 
-function listNeighbors(entries, index) {
-  const { section, columnIndex } = entries[index];
-  return entries
-    .slice(Math.max(0, index - NEIGHBOR_RADIUS), index + NEIGHBOR_RADIUS + 1)
-    .filter(
-      (other) =>
-        other !== entries[index] && other.section === section && other.columnIndex === columnIndex,
-    );
+/** Returns a number from -1 (all of `entries` are food) to 1 (all are drinks). */
+function countVotes(entries) {
+  return (
+    computeFraction(entries, ({ textScore }) => textScore >= DECISIVE_SCORE) -
+    computeFraction(entries, ({ textScore }) => textScore <= -DECISIVE_SCORE)
+  );
 }
 
-function scoreContext(entry, neighbors, isPricedMenu) {
-  const { section, price, nameLine, name } = entry;
-  const vote =
-    computeFraction(neighbors, ({ textScore }) => textScore >= DECISIVE_SCORE) -
-    computeFraction(neighbors, ({ textScore }) => textScore <= -DECISIVE_SCORE);
-  const lacksPrice = isPricedMenu && price === null;
-  const facts = {
+const isUnpriced = (entry) => entry.price === null && entry.abv === null;
+const isBare = (entry) => isUnpriced(entry) && !entry.description;
+
+function collectContext(entry, next, menu) {
+  const { section, nameLine, name } = entry;
+  const isFirstInGroup = nameLine.gapAbove >= menu.typicalGap + ISOLATING_GAP;
+  const isLastInGroup =
+    next?.section !== section ||
+    next.columnIndex !== entry.columnIndex ||
+    next.nameLine.gapAbove >= menu.typicalGap + ISOLATING_GAP;
+  return {
     isUnderDrinksHeading: section.kind === 'drinks',
     isUnderOwnDrinksHeading: section.kind === 'drinks' && !section.isInherited,
     isUnderOtherHeading: section.kind === 'food' || section.kind === 'extras',
-    lacksPrice,
-    isIsolated: lacksPrice && neighbors.length === 0,
+    isBareAmongDetailed: menu.isDetailed && isBare(entry),
+    isBareAndIsolated:
+      nameLine.isPhotographed &&
+      isUnpriced(entry) &&
+      isLastInGroup &&
+      (isFirstInGroup || entry.neighborCount === 0) &&
+      menu.entryCount > 2,
+    isUnpricedSmallPrint:
+      isUnpriced(entry) && nameLine.fontSize < SMALL_PRINT_RATIO * menu.fontSize,
+    isUnpricedSentence: isUnpriced(entry) && nameLine.isProse && !nameLine.isTabular,
     isIllegible: nameLine.confidence < MIN_LEGIBLE_CONFIDENCE || /^[a-z]{1,2}$/i.test(name),
   };
-  return sumWeights(CONTEXT_WEIGHTS, facts) + NEIGHBOR_WEIGHT * vote;
 }
 
 /** Returns `entries` with `confidence`, from 0 to 1. */
 function addConfidences(entries) {
-  const isPricedMenu = computeFraction(entries, (entry) => entry.price !== null) > 0.5;
   const scoredEntries = entries.map((entry) => ({
     ...entry,
     textScore: sumWeights(TEXT_WEIGHTS, collectEvidence(entry)),
   }));
+  const menu = {
+    entryCount: entries.length,
+    isDetailed: computeFraction(entries, isBare) < 0.5,
+    fontSize: computeMedian(entries.map((entry) => entry.nameLine.fontSize)),
+    typicalGap: computeMedian(entries.map((entry) => entry.nameLine.gapAbove)),
+  };
+  const baseScore = PRIOR + MENU_WEIGHT * countVotes(scoredEntries);
+
   return scoredEntries.map((entry, index) => {
-    const contextScore = scoreContext(entry, listNeighbors(scoredEntries, index), isPricedMenu);
-    return { ...entry, confidence: 1 / (1 + Math.exp(-(PRIOR + entry.textScore + contextScore))) };
+    const neighbors = listNeighbors(scoredEntries, index);
+    const context = collectContext(
+      { ...entry, neighborCount: neighbors.length },
+      entries[index + 1],
+      menu,
+    );
+    const score =
+      baseScore +
+      entry.textScore +
+      sumWeights(CONTEXT_WEIGHTS, context) +
+      NEIGHBOR_WEIGHT * countVotes(neighbors);
+    return { ...entry, confidence: 1 / (1 + Math.exp(-score)) };
   });
 }
 

@@ -74,9 +74,9 @@ function collectEvidence(entry) {
     hasFoodModifier: foods.length > 0 && !isDish,
     namesDrink: !isDish && (isWholeName || nameTerms.some((term) => !term.isAmbiguous)),
     mayNameDrink: !isDish && nameTerms.length > 0,
-    startsWithBrand: nameTerms.some(
-      (term) => term.kind === 'producer' && term.start === 0 && !term.isAmbiguous,
-    ),
+    isKnownDrink:
+      isWholeName ||
+      nameTerms.some((term) => term.kind === 'producer' && term.start === 0 && !term.isAmbiguous),
     describesDrink: certainDetailTerms.length > detailFoodCount,
     describesAlcohol:
       detailFoodCount === 0 &&

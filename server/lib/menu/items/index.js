@@ -51,7 +51,7 @@ function removeDuplicates(items) {
 }
 
 function buildItems(entries) {
-  const drinks = addConfidences(entries.map(assignFields)).filter(
+  const drinks = addConfidences(assignFields(entries)).filter(
     (entry) => entry.confidence >= MIN_ITEM_CONFIDENCE,
   );
   if (!drinks.some((entry) => entry.confidence >= MIN_MENU_CONFIDENCE)) return [];

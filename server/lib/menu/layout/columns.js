@@ -69,7 +69,8 @@ function buildColumns(rows) {
     const isSideNote =
       sibling &&
       !continuesColumn &&
-      !successors.has(row) &&
+      (!successors.has(row) ||
+        (parent.hasPrice && row.right < parent.right + row.height && row.left > parent.left)) &&
       !headings.has(parent) &&
       !(row.hasPrice && sibling.hasPrice) &&
       isSameRow(sibling, row);

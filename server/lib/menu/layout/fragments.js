@@ -1,7 +1,7 @@
 // Prepares the reader's boxes for layout: drops noise, repairs prices, and splits merged columns.
 const { measureBoxes } = require('../../text/geometry');
 const { normalizeText } = require('../lines/cleanText');
-const { extractQuantities } = require('../lines/quantities');
+const { extractQuantities, splitItems } = require('../lines/quantities');
 const { addFontSizes } = require('./fontSize');
 const { getCenterY, removePerspective } = require('./perspective');
 
@@ -12,21 +12,33 @@ const MAX_SLOPE = 0.3;
 // The reader's alphabet lacks "€" and "£", and it often reads "$" as "S".
 const MISREAD_CURRENCY_PATTERN =
   /(?<![\p{L}\d'’])[SEefC](?=\d{1,3}(?:[.,]\d\d?)?(?: |\/|$))|(?<=\d[.,]\d\d ?)[EeC](?![\p{L}\d])/gu;
+const ATTACHED_EURO_PATTERN = /[E¤] ?(\d{1,2}(?:[.,]\d\d)?)(?![\d%])/g;
 const GENERIC_CURRENCY_SIGN = '¤';
+// An icon beside a price is read as a Chinese character.
+const STRAY_HAN_PATTERN = /(?<=\d[.,]\d\d)(?![元円])\p{sc=Han}$/u;
+const LOST_SPACE_PATTERN =
+  /(?<=\p{L},)(?=\p{L})|(?<=\p{L})(?=\()|(?<=\D\d\d)(?=[3-6]\d(?:\.\d)?%)/gu;
+// No word starts with "l" and one of these consonants: "lced" is "Iced".
+const MISREAD_CAPITAL_I_PATTERN = /(?<![\p{L}\d'’])l(?=[cmnrst]\p{Ll}|PA)/gu;
 const MISREAD_LEADER_PATTERN = /^(\p{L})\1{3,}$/u;
-// The position between a price and a capitalised word.
-const COLUMN_BREAK_PATTERN =
-  /(?<=\p{L}.{0,12}(?:\p{Sc} ?\d{1,3}|\d[.,]\d\d ?\p{Sc}?) )(?=\p{Lu}\p{L}{2})/u;
 
 function repairText(text) {
-  return normalizeText(text).replace(MISREAD_CURRENCY_PATTERN, GENERIC_CURRENCY_SIGN);
+  const repairedText = normalizeText(text)
+    .replace(STRAY_HAN_PATTERN, '')
+    .replace(LOST_SPACE_PATTERN, ' ')
+    .replace(MISREAD_CAPITAL_I_PATTERN, 'I')
+    .replace(MISREAD_CURRENCY_PATTERN, GENERIC_CURRENCY_SIGN);
+  // One "E5" at the end of a word could be "LATTE 5". Several in one box are euro signs.
+  return repairedText.match(ATTACHED_EURO_PATTERN)?.length > 1
+    ? repairedText
+        .replace(ATTACHED_EURO_PATTERN, ` ${GENERIC_CURRENCY_SIGN}$1 `)
+        .replace(/ +/g, ' ')
+    : repairedText;
 }
 
 /** Splits a box that spans the gutter, such as "Merlot 5.50 Soave 4.50", by character offset. */
 function splitAtColumnBreaks(box) {
-  const texts = box.text.split(COLUMN_BREAK_PATTERN);
-  if (texts.length > 1 && texts.some((text) => extractQuantities(text).texts.length === 0))
-    return [box];
+  const texts = splitItems(box.text);
   const characterWidth = (box.right - box.left) / box.text.length;
   let right = box.left;
   return texts.map((text) => {

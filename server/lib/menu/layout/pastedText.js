@@ -1,5 +1,7 @@
 // Lays out pasted text as one column of rows. Markup and blank lines stand in for typography.
 
+const { splitItems } = require('../lines/quantities');
+
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
 const CELL_SEPARATOR_PATTERN = /[\t|｜]/;
 const HEADING_MARKUP_PATTERN = /^(?:#{1,6} |[=~—-]{2,20} ?(?=\p{L}))/u;
@@ -9,7 +11,7 @@ const HEADING_FONT_SIZE = 1.5;
 function layOutText(text) {
   const rows = [];
   let gapAbove = 0;
-  for (const line of text.split(LINE_BREAK_PATTERN)) {
+  for (const line of text.split(LINE_BREAK_PATTERN).flatMap(splitItems)) {
     if (!/[\p{L}\p{N}]/u.test(line)) {
       gapAbove = 1;
       continue;
@@ -24,7 +26,7 @@ function layOutText(text) {
       gapAbove,
       indent: line.length - line.trimStart().length,
       confidence: 1,
-      canWrap: false,
+      isPhotographed: false,
     });
     gapAbove = 0;
   }

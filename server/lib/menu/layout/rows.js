@@ -28,13 +28,17 @@ function findColumnStarts(upperNeighbors) {
 }
 
 /** Returns the numbers that belong to the text on their right, as item numbers or prices. */
-function findLeadingNumbers(leftNeighbors) {
+function findLeadingNumbers(leftNeighbors, upperNeighbors) {
+  const endsOtherColumn = (number, text) =>
+    upperNeighbors.get(number)?.right < text.left + text.height &&
+    upperNeighbors.get(number).left < number.left - 2 * text.height;
   const pairs = [...leftNeighbors].filter(
     ([text, number]) =>
       text.hasWords &&
       number?.hasPrice &&
       !number.hasWords &&
       isSameRow(number, text) &&
+      !endsOtherColumn(number, text) &&
       getGap(number, text) < MAX_LEADING_NUMBER_GAP,
   );
   // Between two columns a number could belong to either, so the first column sets the convention.
@@ -79,7 +83,7 @@ function buildRows(fragments) {
   const leftNeighbors = findLeftNeighbors(fragments);
   const upperNeighbors = findUpperNeighbors(fragments);
   const columnStarts = findColumnStarts(upperNeighbors);
-  const leadingNumbers = findLeadingNumbers(leftNeighbors);
+  const leadingNumbers = findLeadingNumbers(leftNeighbors, upperNeighbors);
 
   function continuesRow(fragment, previous, row) {
     if (fragment.hasWords) {

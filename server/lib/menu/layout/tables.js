@@ -15,7 +15,9 @@ const MIN_WORDING_CONTRAST = 0.4;
 function isAligned(upper, lower) {
   const leftOffset = upper.left - lower.left;
   const centerOffset = (leftOffset + upper.textRight - lower.textRight) / 2;
-  return Math.min(Math.abs(leftOffset), Math.abs(centerOffset)) < lower.height;
+  return [leftOffset, centerOffset, upper.right - lower.right].some(
+    (offset) => Math.abs(offset) < lower.height,
+  );
 }
 
 /** Returns the runs of rows that are aligned one under another, from left to right. */
@@ -46,8 +48,7 @@ function isDetailColumn(pairs) {
   );
 }
 
-/** Returns `rows` with the detail columns of each table appended to its first column as cells. */
-function mergeTableColumns(rows) {
+function mergeDetailColumns(rows) {
   const textRows = rows.filter((row) => row.hasWords);
   const leftNeighbors = findLeftNeighbors(textRows);
   const ownersByRow = new Map();
@@ -69,6 +70,12 @@ function mergeTableColumns(rows) {
     }
   }
   return rows.filter((row) => !ownersByRow.has(row));
+}
+
+/** Returns `rows` with the detail columns of each table appended to its first column as cells. */
+function mergeTableColumns(rows) {
+  // In `Brewery | Beer | Style 5%`, the beers look like details only once they carry the ABV.
+  return mergeDetailColumns(mergeDetailColumns(rows));
 }
 
 module.exports = { mergeTableColumns };

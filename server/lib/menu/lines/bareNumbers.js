@@ -6,10 +6,11 @@ const { parseAmounts } = require('./prices');
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d)?`;
 const TRAILING_NUMBERS_PATTERN = new RegExp(
-  String.raw`(?<!\b(?:no|nr|batch|bin|cask|vol|edition|series|release)\.?|[#°º])(?: |(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
+  String.raw`(?<!\b(?:no|nr|batch|bin|cask|vol|edition|series|release)\.?|[#°º])(?:[ -]|(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
   'iu',
 );
-const LEADING_NUMBER_PATTERN = /^\d{1,4} +(?=\D)/;
+const LEADING_NUMBER_PATTERN = /^\d{1,4}(?: +(?=\D)|$)/;
+const LIST_SEPARATOR_PATTERN = /[,|•·]/;
 const COMMON_AGES = new Set([3, 5, 7, 8, 10, 12, 14, 15, 16, 17, 18, 21, 23, 25, 30, 40]);
 const AGED_COLLECTIONS = ['Whisky', 'Spirits'];
 const YEAR_RANGE = { min: 1500, max: 2049 };
@@ -29,9 +30,9 @@ function findTrailingNumber(text = '') {
   const [amount, ...otherAmounts] = parseAmounts(match[1]);
   const terms = findTerms(text);
   if (!amount || isYear(amount) || terms.some((term) => term.end > match.index + 1)) return null;
-  const isAgedDrink = terms.some(
-    (term) => term.kind === 'producer' && AGED_COLLECTIONS.includes(term.collection),
-  );
+  const isAgedDrink =
+    !LIST_SEPARATOR_PATTERN.test(text) &&
+    terms.some((term) => term.kind === 'producer' && AGED_COLLECTIONS.includes(term.collection));
   return {
     text: text.slice(0, match.index),
     amount,
@@ -84,7 +85,8 @@ function createPriceResolver(lines) {
 
 /** Returns a function that removes a line's leading number, if `lines` are a numbered list. */
 function createItemNumberResolver(lines) {
-  const isNumbered = (line) => LEADING_NUMBER_PATTERN.test(line.texts[0]);
+  const isNumbered = (line) =>
+    LEADING_NUMBER_PATTERN.test(line.texts[0]) && /\D/.test(line.texts.join());
   const numbers = lines.filter(isNumbered).map((line) => parseInt(line.texts[0], 10));
   const isNumberedList =
     numbers.length >= Math.max(MIN_NUMBERED_COUNT, MIN_NUMBERED_FRACTION * lines.length) &&
@@ -93,7 +95,7 @@ function createItemNumberResolver(lines) {
   return (line) => {
     if (!isNumberedList || !isNumbered(line)) return line;
     const text = line.texts[0].replace(LEADING_NUMBER_PATTERN, '');
-    return { ...line, texts: line.texts.with(0, text), hasListMarker: true };
+    return { ...line, texts: line.texts.with(0, text).filter(Boolean), hasListMarker: true };
   };
 }
 

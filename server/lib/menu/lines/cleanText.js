@@ -8,7 +8,7 @@ const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 const LEADER_PATTERN = /(?:[.·_…–—-] ?){3,}|…+|\.\.(?!\d)/g;
 const BULLET_PATTERN =
   /^(?:[-–—+>•·∙●○◦▪■□◆◇►▶➤★☆✓]|\.(?!\d)|\p{Extended_Pictographic}\ufe0f?)+ */u;
-const ITEM_NUMBER_PATTERN = /^(?:#\d{1,3}[.):]? +|\(?\d{1,3}[.)](?!\d) *)(?=\S)/;
+const ITEM_NUMBER_PATTERN = /^(?:#\d{1,3}[.):]? +|\d{1,3}[.)](?!\d) *)(?=\S)/;
 
 // Arabic-Indic, Persian, Devanagari and Thai.
 const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0xe50];

@@ -1,16 +1,23 @@
 // Splits the text of a line where the name ends and its details begin.
-const { SERVINGS } = require('../vocabulary');
+const { findTerms } = require('../../knowledge');
+const { CONNECTORS, EXTRAS, SERVINGS } = require('../vocabulary');
 const { classifyDetail, endsWithPlace } = require('./details');
 const { isQuantityText } = require('./quantities');
 const { getLetterCase, isProse } = require('./wording');
 
-const SEPARATOR_PATTERN = / [-–~] |—|: | ?[|•] ?| · ?|· | \/\/ | {2}/;
+// The reader often loses one of the spaces around a dash.
+const SEPARATOR_PATTERN = / [-–~]|(?<=\S)[-–] |—|: | ?[|丨•] ?| · ?|· | \/\/ | {2}/;
 const PARENTHESIS_PATTERN = /[([]([^()[\]]*)[)\]]?/g;
 const EDGE_CHARACTERS = ' ,;:|/•·–—-=~@$€£¥';
 // "MOJITO Rum and mint", but not "DDH Pale Ale".
-const UPPER_CASE_NAME_PATTERN = /^(\P{Ll}{4,}[\p{Lu}\d][,.]?) (\p{Lu}?\p{Ll}{2}.* .*)$/u;
+const UPPER_CASE_NAME_PATTERN = /^(\P{Ll}*?\p{Lu}{3}\P{Ll}*?)(\p{Lu}?\p{Ll}{3}.*)$/u;
+const MIN_UPPER_CASE_NAME_LETTERS = 5;
 // "Mojito rum, mint, lime"
-const INGREDIENT_LIST_PATTERN = /^((?:[\p{Lu}\d&][^ ,]* ){1,5})(\p{Ll}{3}[^,\p{Lu}]*,.*)$/u;
+const INGREDIENT_LIST_PATTERN =
+  /^((?:[\p{Lu}\d&][^ ,]* ){1,5})(\p{Ll}{3}[^,\p{Lu}]*,.*(?:,|&| and ).*)$/u;
+const MIN_NAME_WORDS_BEFORE_COUNTRY = 2;
+
+const splitAt = (text, index) => (index > 0 ? [text.slice(0, index), text.slice(index)] : [text]);
 
 /** Returns `text` without the punctuation that cutting it leaves at its ends. */
 function trimPunctuation(text) {
@@ -21,41 +28,95 @@ function trimPunctuation(text) {
   return characters.slice(characters.findIndex(isContent), end + 1).join('');
 }
 
+function isAside(text) {
+  return (
+    endsWithPlace(text) ||
+    isProse(text) ||
+    getLetterCase(text) === 'lower' ||
+    EXTRAS.occursIn(text) ||
+    (isQuantityText(text) && SERVINGS.occursIn(text))
+  );
+}
+
+/** Splits "Muga (Rioja, Spain)", but not "Muga (Gran Reserva)". */
 function splitAtParenthesis(text) {
   const match = [...text.matchAll(PARENTHESIS_PATTERN)].find(
-    ({ 1: content, index }) =>
-      index > 0 &&
-      (endsWithPlace(content) ||
-        isProse(content) ||
-        getLetterCase(content) === 'lower' ||
-        (isQuantityText(content) && SERVINGS.occursIn(content))),
+    ({ 1: content, index }) => index > 0 && isAside(content),
   );
   if (!match) return [text];
   return [text.slice(0, match.index), match[1], text.slice(match.index + match[0].length)];
 }
 
 function splitAtCaseChange(text) {
-  const match = UPPER_CASE_NAME_PATTERN.exec(text) ?? INGREDIENT_LIST_PATTERN.exec(text);
-  return match && /\p{L}{3}/u.test(match[1]) ? match.slice(1) : [text];
+  const [, upperCaseName = ''] = UPPER_CASE_NAME_PATTERN.exec(text) ?? [];
+  if (upperCaseName.match(/\p{Lu}/gu)?.length >= MIN_UPPER_CASE_NAME_LETTERS) {
+    const rest = text.slice(upperCaseName.length);
+    if (/[ ,]/.test(rest) || classifyDetail(rest)) return [upperCaseName, rest];
+  }
+  return [text];
 }
 
-/** Splits "Finca Alta Malbec, Mendoza, Argentina" before its places. */
+/** Splits "Mojito rum, mint, lime 9", but not the description "Dark rum, mint, lime". */
+function splitAtIngredients(text, line) {
+  const [, name, ingredients] = INGREDIENT_LIST_PATTERN.exec(text) ?? [];
+  if (!name) return [text];
+  const isItem =
+    line.price !== null || line.hasListMarker || findTerms(name)[0]?.collection === 'Cocktails';
+  return isItem && !classifyDetail(text.split(',')[0]) && classifyDetail(name) !== 'producer'
+    ? [name, ingredients]
+    : [text];
+}
+
+/** Splits "Landlord-Pale Ale", whose dash lost both spaces, but not "Fernet-Branca". */
+function splitAtHyphen(text) {
+  const index = text.indexOf('-');
+  const rest = text.slice(index + 1);
+  const isDetail =
+    index > 0 && rest.includes(' ') && (classifyDetail(rest) === 'style' || isProse(rest));
+  const isInsideTerm = () => findTerms(text).some(({ start, end }) => start < index && index < end);
+  return isDetail && !isInsideTerm() && !endsWithPlace(rest) ? splitAt(text, index) : [text];
+}
+
+/** Splits "Finca Alta Malbec, Mendoza, Argentina", but keeps the wine in "Louis Jadot, Chablis". */
 function splitAtOrigin(text) {
   const parts = text.split(/(?=,| \/ )/);
-  const originIndex = parts.findIndex(
-    (part, index) => index > 0 && classifyDetail(part) === 'origin',
-  );
-  if (originIndex < 0) return [text];
-  return [parts.slice(0, originIndex).join(''), parts.slice(originIndex).join('')];
+  const namesWine = (part) =>
+    findTerms(part).some((term) => term.kind !== 'producer' && term.style);
+  const originIndex = parts.findIndex((part, index) => {
+    const isAppellation = index === 1 && namesWine(part) && !namesWine(parts[0]);
+    return index > 0 && !isAppellation && classifyDetail(part) === 'origin';
+  });
+  return splitAt(text, originIndex > 0 && parts.slice(0, originIndex).join('').length);
 }
 
-/** Returns `texts` as a name and its details. The cells of a table are already split. */
-function splitSegments(texts, isTabular) {
+/** Splits "Finca Alta Malbec Argentina", but not "Taste of Italy". */
+function splitAtCountry(text) {
+  const term = findTerms(text).at(-1);
+  if (term?.kind !== 'country' || text.slice(term.start).toLowerCase() !== term.name.toLowerCase())
+    return [text];
+  const words = text.slice(0, term.start).trim().split(' ');
+  const isSuffix =
+    words.length >= MIN_NAME_WORDS_BEFORE_COUNTRY && !CONNECTORS.hasPhrase(words.at(-1));
+  return isSuffix ? splitAt(text, term.start) : [text];
+}
+
+const NAME_SPLITTERS = [
+  splitAtParenthesis,
+  splitAtCaseChange,
+  splitAtIngredients,
+  splitAtHyphen,
+  splitAtOrigin,
+  splitAtCountry,
+];
+
+/** Returns the texts of `line` as a name and its details. The cells of a table are already split. */
+function splitSegments(line) {
+  const { texts, isTabular } = line;
   let segments = texts;
   if (!isTabular) {
     segments = texts.flatMap((text) => text.split(SEPARATOR_PATTERN));
-    for (const splitName of [splitAtParenthesis, splitAtCaseChange, splitAtOrigin]) {
-      segments = [...splitName(segments[0]), ...segments.slice(1)];
+    for (const splitName of NAME_SPLITTERS) {
+      segments = [...splitName(segments[0], line), ...segments.slice(1)];
     }
   }
   return segments

@@ -7,10 +7,11 @@ const LIST_SEPARATOR_PATTERN = /[,、،;+·•/]/g;
 const MIN_UPPER_CASE_FRACTION = 0.7;
 const MIN_SENTENCE_WORDS = 5;
 const MAX_NAME_WORDS = 9;
+const MAX_USUAL_NAME_LENGTH = 40;
 
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
-// The reader confuses "I" with "l", as in "lced", and no word starts with "l" and a consonant.
-const isCapitalized = (word) => /^(?:\p{Lu}|l[cmnrstP]|\p{L}['’]\p{Lu})/u.test(word);
+
+const isCapitalized = (word) => /^(?:\p{Lu}|\p{L}['’]\p{Lu})/u.test(word);
 
 /** Returns 'upper', 'title', 'sentence', 'lower', or 'none' for a script without case. */
 function getLetterCase(text) {
@@ -28,6 +29,13 @@ function isProse(text) {
   const wordCount = countMatches(text, CASED_WORD_PATTERN);
   const separatorCount = countMatches(text, LIST_SEPARATOR_PATTERN);
   if (wordCount > MAX_NAME_WORDS || separatorCount >= 2) return true;
+  const hints = [
+    separatorCount > 0,
+    text.length > MAX_USUAL_NAME_LENGTH,
+    /\p{L}{3}[.!]$/u.test(text),
+    TASTING_WORDS.occursIn(text),
+  ];
+  if (hints.filter(Boolean).length >= 2) return true;
   if (!['sentence', 'lower'].includes(getLetterCase(text))) return false;
   return wordCount >= MIN_SENTENCE_WORDS || separatorCount > 0 || TASTING_WORDS.occursIn(text);
 }

@@ -24,6 +24,11 @@ describe('label style', () => {
     assert.equal(drink.style, 'Pilsner');
   });
 
+  test('is the roast level of a coffee', () => {
+    const drink = parseLabelLines([80, 'HARWICK COFFEE'], [24, 'Roast: Medium']);
+    assert.equal(drink.style, 'Medium Roast');
+  });
+
   test('is null where nothing implies one', () => {
     const drink = parseLabelLines([80, 'BELMORA'], [30, 'WINE']);
     assert.equal(drink.style, null);

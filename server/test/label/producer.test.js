@@ -62,6 +62,11 @@ describe('label producer', () => {
     assert.equal(drink.producer, 'Harwick');
   });
 
+  test('can share its name with a drink of another collection', () => {
+    const drink = parseLabelLines([80, 'PALOMA'], [40, 'LAGER']);
+    assert.equal(drink.producer, 'Paloma');
+  });
+
   test('is null where the only other text is illegible', () => {
     const drink = parseLabelLines([60, 'Xq4rn', { confidence: 0.65 }], [80, 'BAROLO']);
     assert.equal(drink.producer, null);

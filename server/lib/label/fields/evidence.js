@@ -5,8 +5,8 @@ const { findSpanOfKind, listSpansOfKind } = require('../vocabulary/spans');
 const MIN_EVIDENCE = 2.2;
 const SUPPORT_EVIDENCE = 1.5;
 
-// Cocktails are named after places and everyday things, so a name alone proves little.
-const COCKTAIL_FACTOR = 0.4;
+// A canned cocktail states its ABV and contents, so its name alone proves little.
+const COCKTAIL_FACTOR = 0.6;
 
 const MIN_OTHER_PRODUCT_PROMINENCE = 0.3;
 

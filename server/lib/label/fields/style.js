@@ -9,6 +9,15 @@ const COLLECTIONS_WITH_LOCAL_STYLES = ['Wine', 'Beer'];
 // The collection already says that it is a wine.
 const WINE_COLOR_PATTERN = /^(Red|White) Wine$/;
 
+const ROAST_LEVEL_PATTERN = /^(?:roast(?: level)?:? ?)?(light|medium|dark)$/i;
+
+function findRoast(blocks) {
+  const [span] = listSpansOfKind(blocks, ['roast']);
+  if (span) return span.name;
+  const level = blocks.map(({ text }) => ROAST_LEVEL_PATTERN.exec(text)?.[1]).find(Boolean);
+  return level ? formatName(`${level} Roast`) : null;
+}
+
 /** Returns the label's own word for `style`, such as "Garnacha" for Grenache. */
 function findPrintedStyle(blocks, style) {
   const [printedText] = blocks.flatMap(({ text, spans }) =>
@@ -22,7 +31,7 @@ function findPrintedStyle(blocks, style) {
 
 /** Returns the style to show, given the `knownStyle` (or null) that the drink's terms imply. */
 function selectStyle({ blocks, collection }, knownStyle) {
-  if (collection === 'Coffee') return listSpansOfKind(blocks, ['roast'])[0]?.name ?? knownStyle;
+  if (collection === 'Coffee') return findRoast(blocks) ?? knownStyle;
   if (!COLLECTIONS_WITH_LOCAL_STYLES.includes(collection)) return knownStyle;
   if (knownStyle)
     return WINE_COLOR_PATTERN.exec(knownStyle)?.[1] ?? findPrintedStyle(blocks, knownStyle);

@@ -15,6 +15,9 @@ const PROSE_FACTOR = 0.4;
 const AMBIGUOUS_FACTOR = 0.3;
 const AMBIGUOUS_DESIGNATION_FACTOR = 0.6;
 
+// Cocktails are named after places and everyday things, as brands and streets are.
+const COCKTAIL_FACTOR = 0.6;
+
 // In "Coffee Stout" and "Whisky Liqueur" only the last noun says what the drink is.
 const MODIFIER_FACTOR = 0.3;
 const NOUN_KINDS = ['style', 'collection'];
@@ -37,6 +40,7 @@ function computeWeight(span, block) {
   const isStyleLine = ['style', 'qualifier'].includes(span.kind) && block.role === 'designation';
   let weight = getBaseWeight(span) * (1 + block.prominence);
   if (span.isAmbiguous) weight *= isStyleLine ? AMBIGUOUS_DESIGNATION_FACTOR : AMBIGUOUS_FACTOR;
+  if (span.kind === 'style' && span.collection === 'Cocktails') weight *= COCKTAIL_FACTOR;
   if (block.role === 'prose') weight *= PROSE_FACTOR;
   if (isModifier(span, block)) weight *= MODIFIER_FACTOR;
   return weight;

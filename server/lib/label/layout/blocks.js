@@ -1,10 +1,10 @@
 // Joins stacked lines that read as one phrase, such as "Château" over "Les Ormes".
-const { computeSizeRatio, mergeLines } = require('./lines');
 const { removeNumbers } = require('../fields/numbers');
-const { PREFIX_KINDS, classifyLine } = require('./roles');
 const { correctLine } = require('../vocabulary/misreadings');
 const { findSpanOfKind, findSpans } = require('../vocabulary/spans');
 const { isParticle, splitWords } = require('../vocabulary/words');
+const { computeSizeRatio, mergeLines } = require('./lines');
+const { PREFIX_KINDS, classifyLine } = require('./roles');
 
 // Gaps are in multiples of the font size.
 const MAX_PHRASE_GAP = 1.2;
@@ -18,6 +18,9 @@ const MAX_BLOCK_TEXT_LENGTH = 120;
 
 const NAMING_ROLES = ['title', 'designation'];
 const CONNECTOR_PATTERN = /^(?:&|of|d[aeiou]|de[ls]|de la|della)$/i;
+
+// A stray character is an ornament, and must not part the lines above and below it.
+const WORDING_PATTERN = /&|\p{L}.*[\p{L}\d]/u;
 
 const isConnectorLine = (block) => CONNECTOR_PATTERN.test(block.text);
 const endsWithConnector = (block) => CONNECTOR_PATTERN.test(block.text.split(' ').at(-1));
@@ -88,7 +91,7 @@ function isSamePhrase(upper, lower) {
 function buildBlocks(lines) {
   const lineBlocks = lines
     .map((line) => classifyLine({ ...line, text: removeNumbers(line.text) }))
-    .filter((block) => block.text !== '')
+    .filter((block) => WORDING_PATTERN.test(block.text))
     .map((block) => classifyLine({ ...block, text: correctLine(block) }));
 
   const blocks = [];

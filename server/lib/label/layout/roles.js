@@ -22,6 +22,7 @@ const DESIGNATION_KINDS = [
   'roast',
 ];
 
+const MIN_BORROWED_NAME_PROMINENCE = 0.7;
 const MAX_TITLE_WORD_COUNT = 5;
 const MIN_PROSE_WORD_COUNT = 3;
 const LIST_OR_ADDRESS_PATTERN = /\p{L} ?[,，;:•·|] ?\p{L}|\.com\b|@|\d{5}/iu;
@@ -80,13 +81,23 @@ function selectRole(block) {
   return findSpanOfKind(block, DESIGNATION_KINDS) ? 'designation' : 'filler';
 }
 
+/** In large text, a place or another collection's term is only a name: a lager called "Paloma". */
+function isBorrowedName(span, { prominence }, collection) {
+  if (collection === null || prominence < MIN_BORROWED_NAME_PROMINENCE) return false;
+  if (span.kind === 'place') return true;
+  const isBorrowable = ['style', 'region'].includes(span.kind) || !span.isExact;
+  return isBorrowable && span.collection !== null && span.collection !== collection;
+}
+
 /**
  * Returns `line` as a block, with `key`, `spans`, `unknownWords` and a `role`: title (a proper
  * name), designation ("Rioja Reserva"), prefix ("Domaine de"), suffix ("Brewing Co"), legal, prose
- * or filler.
+ * or filler. `collection` is given on the second pass, when `line` also has its `prominence`.
  */
 function classifyLine(line, collection = null) {
-  const spans = findSpans(line.text, collection);
+  const spans = findSpans(line.text, collection).filter(
+    (span) => !isBorrowedName(span, line, collection),
+  );
   const unknownWords = splitWords(replaceSpans(line.text, spans, () => ' ')).filter(
     isDistinctiveWord,
   );

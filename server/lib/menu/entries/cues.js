@@ -27,7 +27,11 @@ const isSpaced = ({ line, profile }) =>
   line.gapAbove > profile.narrowGap + GAP_TOLERANCE &&
   line.gapAbove > (profile.wideGap + profile.narrowGap) / 2;
 const isGrouped = ({ line, entry, next }) =>
-  line.gapAbove + GAP_TOLERANCE / 2 < Math.min(entry.nameLine.gapAbove, next?.gapAbove ?? Infinity);
+  line.gapAbove + GAP_TOLERANCE / 2 <
+  Math.min(
+    entry.nameLine.gapAbove,
+    (entry.hasPrice ? line.gapAfterUnpricedLines : next?.gapAbove) ?? Infinity,
+  );
 const isDetached = ({ line, profile }) => line.gapAbove > profile.narrowGap + DETACHED_GAP;
 const isIndented = (line, other) =>
   line.indent - other.indent > MIN_INDENT &&
@@ -40,12 +44,12 @@ const hasHeadingWords = (line) =>
 
 const HEADING_CUES = [
   [-3.5, always],
-  [6, ({ line }) => isCategory(line)],
+  [5.5, ({ line }) => isCategory(line)],
   [1.5, ({ line }) => !isCategory(line) && hasHeadingWords(line)],
   [1.5, ({ line }) => line.heading?.certainty === 'titled'],
   [1, ({ line }) => line.heading?.certainty === 'generic' || line.isSubheading],
   [
-    -1.5,
+    -2,
     ({ line, next, profile }) =>
       !isCategory(line) &&
       next &&
@@ -79,7 +83,7 @@ const HEADING_CUES = [
       lastHeading && isLarger(lastHeading, line, FONT_RATIOS.large) && isCategory(lastHeading),
   ],
   [3, ({ line }) => line.endsInText && line.text.endsWith(':')],
-  [-4, ({ line }) => hasPrice(line)],
+  [-3.5, ({ line }) => hasPrice(line)],
   // "Cocktails £9" over a list without prices.
   [
     4,
@@ -110,16 +114,16 @@ const HEADING_CUES = [
   [-2, ({ line, profile }) => line.letterCase === 'lower' && profile.hasCapitalizedNames],
   [-1, ({ previous, next }) => previous && !next],
   [
-    -3,
+    -4,
     ({ line, previous, next }) =>
       previous && isCategory(previous) && (!next || isCategory(next)) && isSameSize(line, previous),
   ],
 ];
 
 const NAME_CUES = [
-  [1.5, ({ line }) => line.price !== null],
+  [0.5, ({ line }) => line.price !== null],
   [2, ({ line }) => line.hasListMarker],
-  [1, ({ line }) => line.isTabular],
+  [1.5, ({ line }) => line.isTabular],
   [1, ({ previousRole }) => previousRole === 'heading'],
   [-2, ({ line }) => line.isProse],
   [-2, ({ line, profile }) => line.letterCase === 'lower' && profile.hasCapitalizedNames],
@@ -128,6 +132,8 @@ const NAME_CUES = [
   [-3, ({ line }) => line.text.startsWith('(')],
   [-3, (context) => getFontRatio(context) > FONT_RATIOS.huge && !hasPrice(context.line)],
   [-1.5, ({ previous }) => previous?.endsMidPhrase],
+  [-2, ({ line, profile }) => line.confidence < profile.confidence - 0.12 && line.price === null],
+  [-2, (context) => getFontRatio(context) < 1 / FONT_RATIOS.huge],
   [
     -1.5,
     ({ line }) =>
@@ -135,7 +141,7 @@ const NAME_CUES = [
   ],
   [-1, ({ line, profile }) => line.letterCase === 'sentence' && profile.hasTitleCaseNames],
   [-1, ({ line }) => line.details.length >= 2 && !line.isTabular && line.price === null],
-  [1, ({ line, next }) => next && line.gapAbove > next.gapAbove + GAP_TOLERANCE],
+  [0.5, ({ line, next }) => next && line.gapAbove > next.gapAbove + GAP_TOLERANCE],
 ];
 
 const CONTINUATION_CUES = [
@@ -145,11 +151,11 @@ const CONTINUATION_CUES = [
   [1.5, isTight],
   [1.5, isGrouped],
   [2, ({ line }) => line.mayBeWrapped],
-  [0.5, ({ previous, profile }) => previous.text.length >= profile.longNameLength],
+  [1, ({ previous, profile }) => previous.text.length >= profile.longNameLength],
   [-1, ({ previous }) => hasHeadingWords(previous) && !hasPrice(previous)],
   [-3, isSpaced],
   [1.5, ({ line, previous }) => line.price !== null && !hasPrice(previous)],
-  [1, ({ line, previous }) => line.text.length < previous.text.length / 2],
+  [2, ({ line, previous }) => line.text.length < previous.text.length / 2],
   [-1.5, ({ line, previous }) => line.name.length > previous.text.length],
   [-3, ({ line, previous }) => !isSameSize(line, previous)],
   [-3, ({ line, previous }) => !isSameCase(line, previous)],
@@ -188,7 +194,7 @@ const DESCRIPTION_CUES = [
       previousRole === 'description' && isLarger(line, previous) && !line.isProse,
   ],
   [1.5, ({ line, entry }) => getCaseDrop(entry.nameLine, line) > 0],
-  [-2, ({ line, entry }) => getCaseDrop(entry.nameLine, line) < 0 && line.letterCase === 'upper'],
+  [0, ({ line, entry }) => getCaseDrop(entry.nameLine, line) < 0 && line.letterCase === 'upper'],
   [1.5, ({ line }) => line.isProse],
   [
     1.5,
@@ -197,17 +203,17 @@ const DESCRIPTION_CUES = [
       line.detailKind !== entry.nameLine.detailKind &&
       line.detailKind !== 'producer',
   ],
-  [1.5, ({ line, entry }) => line.isCompany && !entry.nameLine.isCompany && !entry.hasPrice],
+  [1, ({ line, entry }) => line.isCompany && !entry.nameLine.isCompany && !entry.hasPrice],
   // A price after a description ends the entry.
   [-2, ({ previous, previousRole }) => previousRole === 'description' && hasPrice(previous)],
-  [1.5, ({ line, entry }) => hasAbv(line) && !entry.hasAbv],
-  [1.5, ({ line, entry }) => entry.nameLine.hasListMarker && !line.hasListMarker],
+  [2, ({ line, entry }) => hasAbv(line) && !entry.hasAbv],
+  [2, ({ line, entry }) => entry.nameLine.hasListMarker && !line.hasListMarker],
   [1, ({ line, entry }) => isIndented(line, entry.nameLine)],
   [1, isTight],
-  [1.5, isGrouped],
+  [2, isGrouped],
   [1, ({ line, entry }) => line.details.length > entry.nameLine.details.length + 1],
   [
-    1,
+    0,
     ({ line, entry }) =>
       line.text.length > 1.5 * entry.nameLine.text.length && line.text.length > 25,
   ],
@@ -220,6 +226,19 @@ const DESCRIPTION_CUES = [
   ],
   [-1.5, isSpaced],
   [-4, isDetached],
+  [
+    1.5,
+    ({ line, entry }) => line.confidence < entry.nameLine.confidence - 0.12 && line.price === null,
+  ],
+  [
+    -1.5,
+    (context) =>
+      context.profile.areNamesPriced &&
+      context.line.price !== null &&
+      !context.line.isProse &&
+      getFontRatio(context) > 1 / FONT_RATIOS.distinct &&
+      context.next?.price,
+  ],
   [2.5, ({ line }) => line.isNotice],
   [
     -1,
@@ -236,7 +255,7 @@ const DESCRIPTION_CUES = [
 ];
 
 const NOTE_CUES = [
-  [-3, always],
+  [-2.5, always],
   [5, ({ line }) => line.isNotice],
   [2, ({ line }) => line.isProse],
   [-2, ({ line }) => line.price !== null],
@@ -244,9 +263,9 @@ const NOTE_CUES = [
 ];
 
 const BYLINE_CUES = [
-  [-6, always],
+  [-5, always],
   [3, ({ line, next }) => next && isLarger(next, line)],
-  [2.5, ({ line, next }) => next && line.gapAbove > next.gapAbove + GAP_TOLERANCE / 2],
+  [3.5, ({ line, next }) => next && line.gapAbove > next.gapAbove + GAP_TOLERANCE / 2],
   [2.5, ({ line }) => line.detailKind === 'producer'],
   [-4, ({ line }) => line.isProse || hasPrice(line) || hasAbv(line) || line.isTabular],
 ];

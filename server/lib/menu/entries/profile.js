@@ -42,7 +42,9 @@ function buildProfile(columns) {
     ),
     narrowGap: computeQuantile(gaps, 0.25),
     wideGap: computeQuantile(gaps, 0.75),
-    isPriced: lines.filter(hasPrice).length >= Math.max(2, MIN_PRICED_FRACTION * candidates.length),
+    isPriced: lines.filter(hasPrice).length >= Math.max(2, 0.15 * candidates.length),
+    areNamesPriced,
+    confidence: computeMedian(lines.map((line) => line.confidence)),
     hasUpperCaseNames: isDominant((line) => line.letterCase === 'upper'),
     hasMixedCaseNames: isDominant((line) => line.letterCase !== 'upper'),
     hasTitleCaseNames:

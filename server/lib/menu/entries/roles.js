@@ -52,6 +52,12 @@ function prunePaths(paths) {
 function assignRoles(lines, profile) {
   let paths = [{ score: 0 }];
   lines.forEach((line, index) => {
+    line.gapAfterUnpricedLines = Math.max(
+      ...lines.slice(index + 1, index + 4).map((l) => l.gapAbove),
+      index === lines.length - 1 ? Infinity : -Infinity,
+    );
+  });
+  lines.forEach((line, index) => {
     const step = { line, previous: lines[index - 1], next: lines[index + 1], profile };
     paths = prunePaths(ROLES.flatMap((role) => paths.map((path) => extendPath(path, role, step))));
   });

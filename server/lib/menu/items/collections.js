@@ -1,63 +1,85 @@
-// Chooses each drink's collection from its heading, its own text and the drinks around it.
+// Chooses each drink's collection by a vote of its heading, its own text and the drinks around it.
 const { identifyDrink } = require('../../knowledge');
 const { findDrinkWords } = require('../headings');
+const { listNeighbors } = require('./neighbors');
 
 // Drinks that menus commonly list under the heading of another collection.
-const GUEST_COLLECTIONS = {
+const COLLECTIONS_LISTED_UNDER = {
   Coffee: ['Tea', 'Other'],
   Tea: ['Coffee', 'Other'],
   Spirits: ['Whisky'],
   Other: ['Coffee', 'Tea', 'Beer'],
 };
-// A heading is overruled by this many drinks, since the heading they belong to may be unreadable.
-const MIN_OVERRULING_COUNT = 3;
+const WEIGHTS = {
+  ownText: 3,
+  nameListedUnderHeading: 4,
+  heading: 4,
+  doubtfulHeading: 1.5,
+  allNeighbors: 2,
+  wholeMenu: 0.5,
+};
+const MIN_CONTRADICTING_NEIGHBORS = 2;
 
-function inferOwnCollection({ name, producer, style, description }) {
+function inferCollection({ name, producer, style, description }) {
   return (
     identifyDrink({ name, producer, style, description }).collection ??
-    findDrinkWords(name).at(-1)?.collections[0] ??
-    null
+    findDrinkWords(name).at(-1)?.collections[0]
   );
 }
 
-function findMostCommon(values) {
-  const counts = new Map();
-  for (const value of values.filter(Boolean)) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return [...counts].sort((a, b) => b[1] - a[1])[0]?.[0];
+/** Returns the collection with the greatest total in `votes`, a list of `[collection, weight]`. */
+function findWinner(votes) {
+  const totals = new Map();
+  for (const [collection, weight] of votes) {
+    if (collection) totals.set(collection, (totals.get(collection) ?? 0) + weight);
+  }
+  return [...totals].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
 
-function chooseCollection(entry, neighbors, menuCollection) {
-  const { ownCollection, nameCollection, section } = entry;
-  const { collections, isInherited } = section;
-  const localCollection = findMostCommon(neighbors.map((other) => other.ownCollection));
-  if (collections.length !== 1 || isInherited) {
-    return ownCollection ?? localCollection ?? collections[0] ?? menuCollection ?? 'Other';
-  }
-  const [headingCollection] = collections;
-  if (GUEST_COLLECTIONS[headingCollection]?.includes(nameCollection)) return nameCollection;
-  const isOverruled =
-    nameCollection &&
-    headingCollection !== 'Cocktails' &&
-    neighbors.filter(
-      (other) => other.nameCollection === nameCollection && other.ownCollection === nameCollection,
-    ).length >= MIN_OVERRULING_COUNT;
-  return isOverruled ? nameCollection : headingCollection;
+function getHeadingWeight({ collections, isInherited }, neighborCollections) {
+  // When a heading is unreadable, its drinks appear to continue the section before it. Cocktails
+  // are exempt, because their ingredients always suggest other collections.
+  const isContradicted =
+    !collections.includes('Cocktails') &&
+    neighborCollections.length >= MIN_CONTRADICTING_NEIGHBORS &&
+    !neighborCollections.some((collection) => collections.includes(collection));
+  const isDoubtful = isInherited || isContradicted || collections.length > 1;
+  return isDoubtful ? WEIGHTS.doubtfulHeading : WEIGHTS.heading;
+}
+
+function chooseCollection({ name, ownCollection, section }, neighbors, menuCollection) {
+  const isCocktailSection = !section.isInherited && section.collections.join() === 'Cocktails';
+  const neighborCollections = neighbors
+    .map((neighbor) => neighbor.ownCollection)
+    .filter(
+      (collection) =>
+        collection && !(isCocktailSection && !['Beer', 'Wine', 'Cocktails'].includes(collection)),
+    );
+  const headingWeight = getHeadingWeight(section, neighborCollections);
+  const nameCollection = inferCollection({ name });
+  const isListedUnderHeading = section.collections.some((collection) =>
+    COLLECTIONS_LISTED_UNDER[collection]?.includes(nameCollection),
+  );
+  return findWinner([
+    [ownCollection, WEIGHTS.ownText],
+    [isListedUnderHeading && nameCollection, WEIGHTS.nameListedUnderHeading],
+    ...section.collections.map((collection) => [collection, headingWeight]),
+    ...neighborCollections.map((collection) => [
+      collection,
+      WEIGHTS.allNeighbors / neighborCollections.length,
+    ]),
+    [menuCollection ?? 'Other', WEIGHTS.wholeMenu],
+  ]);
 }
 
 /** Returns `entries` with `collection`, which is Other where nothing suggests a better one. */
 function addCollections(entries) {
-  const drinks = entries.map((entry) => ({
-    ...entry,
-    ownCollection: inferOwnCollection(entry),
-    nameCollection: inferOwnCollection({ name: entry.name }),
+  const drinks = entries.map((entry) => ({ ...entry, ownCollection: inferCollection(entry) }));
+  const menuCollection = findWinner(drinks.map((drink) => [drink.ownCollection, 1]));
+  return drinks.map((drink, index) => ({
+    ...drink,
+    collection: chooseCollection(drink, listNeighbors(drinks, index), menuCollection),
   }));
-  const menuCollection = findMostCommon(drinks.map((drink) => drink.ownCollection));
-  return drinks.map((drink, index) => {
-    const neighbors = drinks
-      .slice(Math.max(0, index - 2), index + 3)
-      .filter((other) => other.section === drink.section);
-    return { ...drink, collection: chooseCollection(drink, neighbors, menuCollection) };
-  });
 }
 
 module.exports = { addCollections };

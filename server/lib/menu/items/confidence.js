@@ -21,7 +21,7 @@ const TEXT_WEIGHTS = {
 };
 const CONTEXT_WEIGHTS = {
   isUnderDrinksHeading: 1,
-  isUnderOwnDrinksHeading: 1,
+  isUnderOwnDrinksHeading: 1.25,
   isUnderOtherHeading: -3.5,
   isBareAmongDetailed: -1.5,
   isBareAndIsolated: -3,
@@ -77,7 +77,7 @@ function collectContext(entry, next, menu) {
       menu.entryCount > 2,
     isUnpricedSmallPrint:
       isUnpriced(entry) && nameLine.fontSize < SMALL_PRINT_RATIO * menu.fontSize,
-    isUnpricedSentence: isUnpriced(entry) && nameLine.isProse && !nameLine.isTabular,
+    isUnpricedSentence: menu.hasShortNames && entry.price === null && nameLine.isProse,
     isIllegible: nameLine.confidence < MIN_LEGIBLE_CONFIDENCE || /^[a-z]{1,2}$/i.test(name),
   };
 }
@@ -90,6 +90,7 @@ function addConfidences(entries) {
   }));
   const menu = {
     entryCount: entries.length,
+    hasShortNames: computeFraction(entries, (entry) => entry.nameLine.isProse) < 0.3,
     isDetailed: computeFraction(entries, isBare) < 0.5,
     fontSize: computeMedian(entries.map((entry) => entry.nameLine.fontSize)),
     typicalGap: computeMedian(entries.map((entry) => entry.nameLine.gapAbove)),

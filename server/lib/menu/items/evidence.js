@@ -84,7 +84,7 @@ function collectEvidence(entry) {
     describesFood: detailFoodCount > certainDetailTerms.length,
     hasAbv: entry.abv !== null,
     hasVolume: entry.hasVolume,
-    hasPrintedStyle: entry.style !== null && entry.nameLine.isTabular,
+    hasPrintedStyle: entry.style !== null,
   };
 }
 

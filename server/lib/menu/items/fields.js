@@ -1,44 +1,15 @@
 // Assigns the texts of an entry to fields: name, producer, style and description, as printed.
 const { findTerms } = require('../../knowledge');
 const { computeFraction } = require('../../text/statistics');
-const { classifyDetail } = require('../lines/details');
-const { getLetterCase, isProse } = require('../lines/wording');
+const { listDetails } = require('./details');
 
 const MAX_DESCRIPTION_LINES = 6;
-const MAX_DETAIL_COUNT = 8;
-// A line with more parts than `Producer - Style - Origin` lists ingredients.
-const MAX_FIELDS_PER_LINE = 3;
 const MIN_PRODUCER_FIRST_FRACTION = 0.4;
+// Tap list software prints the style after the name, over a line like "5% ABV • 30 IBU • Brewery".
+const TAP_LIST_LINE_PATTERN = /^[\d.]{1,5} ?% ?ABV.{0,12}[•·]/i;
 
 function mentionsStyle(text) {
   return findTerms(text).some((term) => ['style', 'collection'].includes(term.kind));
-}
-
-/** Returns `classifyDetail(text)`, or for other text 'name' (a proper noun) or 'prose'. */
-function getDetailKind(text, isTableCell) {
-  const kind = classifyDetail(text);
-  // A whisky's region is its style.
-  if (kind === 'origin')
-    return findTerms(text).every((term) => term.collection === 'Whisky') && !text.includes(',')
-      ? 'style'
-      : kind;
-  if (isTableCell)
-    return (
-      kind ??
-      ((isProse(text) && !text.includes(' - ')) || getLetterCase(text) === 'lower'
-        ? 'prose'
-        : 'name')
-    );
-  if (/[,+]/.test(text) || ['lower', 'sentence'].includes(getLetterCase(text))) return 'prose';
-  return kind ?? 'name';
-}
-
-function classifyDetails({ details, nameLine }) {
-  const isIngredientList = details.length > MAX_FIELDS_PER_LINE && !nameLine.isTabular;
-  return details.slice(0, MAX_DETAIL_COUNT).map((text) => ({
-    text,
-    kind: isIngredientList ? 'prose' : getDetailKind(text, nameLine.isTabular),
-  }));
 }
 
 function assignByHeader({ name, details, tableFields }) {
@@ -47,26 +18,43 @@ function assignByHeader({ name, details, tableFields }) {
   return { name: getCell('name') ?? name, producer: getCell('producer'), style: getCell('style') };
 }
 
-/** Reads `Name | Producer | Style`, where either detail may be missing. */
-function assignByContent({ name, nameLine }, details, isProducerFirst) {
-  const listTexts = (kind) =>
-    details.filter((detail) => detail.kind === kind).map(({ text }) => text);
-  const properNouns = listTexts('name');
-  if (isProducerFirst && details[0]?.kind === 'name') {
-    return { name: properNouns[0], producer: name, style: listTexts('style')[0] ?? properNouns[1] };
-  }
-  const [knownProducer] = listTexts('producer');
-  const isStylePosition = (text) => nameLine.isTabular && text === details[1]?.text;
-  const style =
-    listTexts('style').at(-1) ??
-    properNouns.findLast((text) => isStylePosition(text) || mentionsStyle(text));
-  return { name, style, producer: knownProducer ?? properNouns.find((text) => text !== style) };
+function splitTapListName({ name, descriptionLines }) {
+  if (!TAP_LIST_LINE_PATTERN.test(descriptionLines[0]?.cells[0])) return null;
+  const term = findTerms(name).at(-1);
+  if (term?.kind !== 'style' || term.start === 0 || term.end < name.length) return null;
+  return { name: name.slice(0, term.start).trim(), style: name.slice(term.start) };
 }
 
-/** Returns the producer that a line above or below the name gives, if any. */
-function findProducerLine({ byline, descriptionLines }) {
-  const isProducer = (line) => line.isCompany && !line.isProse && !line.name.includes(',');
-  return byline ?? descriptionLines.find(isProducer)?.name;
+/** Reads `Name | Producer | Style`, where either detail may be missing. */
+function assignByContent(entry, details, isProducerFirst) {
+  const listTexts = (kind) =>
+    details.filter((detail) => detail.kind === kind).map(({ text }) => text);
+  const properNouns = listTexts('properNoun');
+  if (isProducerFirst && details[0]?.kind === 'properNoun') {
+    return { name: properNouns[0], producer: entry.name, style: listTexts('style')[0] };
+  }
+  const isStyleCell = (text) => entry.nameLine.isTabular && text === entry.details[1];
+  const style =
+    listTexts('style').at(-1) ??
+    properNouns.findLast((text) => isStyleCell(text) || mentionsStyle(text));
+  const producer = listTexts('producer')[0] ?? properNouns.find((text) => text !== style);
+  return { name: entry.name, producer, style, ...(style ? null : splitTapListName(entry)) };
+}
+
+/** Returns whether the menu prints `Brewery - Beer`, which shows in the producers that it starts with. */
+function isProducerFirstMenu(detailsByEntry) {
+  const pairs = [...detailsByEntry].filter(([, [first]]) =>
+    ['properNoun', 'producer'].includes(first?.kind),
+  );
+  const startsWithProducer = ([entry, [first]]) =>
+    first.kind === 'properNoun' &&
+    entry.nameLine.detailKind === 'producer' &&
+    !/\d/.test(entry.name);
+  return (
+    computeFraction(pairs, startsWithProducer) >= MIN_PRODUCER_FIRST_FRACTION &&
+    pairs.length > detailsByEntry.size / 3 &&
+    !pairs.some(([, [first]]) => first.kind === 'producer')
+  );
 }
 
 function buildDescription({ details, descriptionLines }, name) {
@@ -78,17 +66,8 @@ function buildDescription({ details, descriptionLines }, name) {
 
 /** Returns `entries` with `name`, `producer`, `style`, `description` and their section's price. */
 function assignFields(entries) {
-  const detailsByEntry = new Map(entries.map((entry) => [entry, classifyDetails(entry)]));
-  // Some menus print `Brewery - Beer`. They show it by starting most lines with a producer.
-  const getFirstKind = (entry) => detailsByEntry.get(entry)[0]?.kind;
-  const isProducerFirst =
-    computeFraction(
-      entries.filter((entry) => ['name', 'producer'].includes(getFirstKind(entry))),
-      (entry) =>
-        getFirstKind(entry) === 'name' &&
-        entry.nameLine.detailKind === 'producer' &&
-        !/\d/.test(entry.name),
-    ) >= MIN_PRODUCER_FIRST_FRACTION;
+  const detailsByEntry = new Map(entries.map((entry) => [entry, listDetails(entry)]));
+  const isProducerFirst = isProducerFirstMenu(detailsByEntry);
 
   return entries.map((entry) => {
     const matchesHeader = entry.tableFields?.length === entry.details.length + 1;
@@ -98,7 +77,7 @@ function assignFields(entries) {
     return {
       ...entry,
       name,
-      producer: producer ?? findProducerLine(entry) ?? null,
+      producer: producer ?? entry.byline,
       style: style ?? null,
       description: buildDescription(entry, name),
       price: entry.price ?? entry.section.price,

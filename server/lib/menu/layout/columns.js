@@ -52,7 +52,9 @@ function buildColumns(rows) {
   const typicalFontSize = computeMedian(textRows.map((row) => row.fontSize));
   const headings = new Set(
     textRows.filter((row) => {
-      const certainty = !row.hasPrice && parseHeading(row.cells[0])?.certainty;
+      const certainty =
+        (!row.hasPrice || row.fontSize > 1.1 * typicalFontSize) &&
+        parseHeading(row.cells[0])?.certainty;
       return (
         certainty === 'category' ||
         (certainty && row.fontSize > MIN_HEADING_FONT_RATIO * typicalFontSize)

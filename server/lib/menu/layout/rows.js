@@ -13,7 +13,8 @@ const MIN_LEADING_NUMBER_COUNT = 3;
 const ITEM_NUMBER_PATTERN = /^#?\d{1,4}[.)]?$/;
 
 const getGap = (left, right) => (right.left - left.right) / Math.max(left.height, right.height);
-const getPitch = (upper, lower) => (lower.centerY - upper.centerY) / lower.height;
+const getPitch = (upper, lower) =>
+  (lower.centerY - upper.centerY) / Math.max(upper.height, lower.height);
 const isItemNumber = (fragment) => ITEM_NUMBER_PATTERN.test(fragment.text);
 
 /** Returns the fragments whose left edge lines up with that of the line above or below. */
@@ -94,6 +95,7 @@ function buildRows(fragments) {
     const upper = upperNeighbors.get(fragment);
     return !(
       upper?.left > previous.right &&
+      (columnStarts.has(upper) || Math.abs(upper.right - fragment.right) > fragment.height) &&
       getPitch(upper, fragment) < MAX_LINE_PITCH &&
       getGap(previous, fragment) > MAX_WORD_GAP
     );

@@ -5,6 +5,7 @@ const { createItemNumberResolver, createPriceResolver } = require('./bareNumbers
 const { normalizeText, removeListMarker } = require('./cleanText');
 const { classifyDetail, endsWithPlace } = require('./details');
 const { createTranslationRemover, foldQuantityLines } = require('./folding');
+const { expandInlineLists } = require('./inlineLists');
 const { extractQuantities } = require('./quantities');
 const { splitSegments } = require('./segments');
 const { endsMidPhrase, getLetterCase, isProse } = require('./wording');
@@ -81,7 +82,9 @@ function parseLines(columns) {
   const resolveItemNumber = createItemNumberResolver(linesByColumn.flat());
   return columns.map(({ parentRow }, index) => ({
     parentRow,
-    lines: linesByColumn[index].map(resolvePrice).map(resolveItemNumber).map(describeLine),
+    lines: expandInlineLists(linesByColumn[index].map(resolvePrice).map(resolveItemNumber)).map(
+      describeLine,
+    ),
   }));
 }
 

@@ -15,7 +15,7 @@ const SET_APART_NUMBERS_PATTERN = /(?: {2}| [-–—|•·@] ?|[–—|] ?|[:-] 
 // "B-52" and "V8", but not the sizes "S 3", "M4" and "L5".
 const CODE_NAME_PATTERN = /^(?![SML])[A-Z]-?\d{1,3}(?: |$)/;
 // Litres are often printed without a unit before the price: "0,33 3,50".
-const UNITLESS_VOLUME_PATTERN = /(?<![\d.,\p{Sc}+])0[.,]\d{1,3}(?= +[\d\p{Sc}])/gu;
+const UNITLESS_VOLUME_PATTERN = /(?<![\d.,\p{Sc}+])0[.,](?!0 )\d{1,3}(?= +[\d\p{Sc}])/gu;
 // The position between a price and a capitalised word.
 const ITEM_BREAK_PATTERN =
   /(?<=\p{L}.{0,12}(?:\p{Sc} ?\d{1,3}|\d[.,]\d\d ?\p{Sc}?)[,;]? )(?=\p{Lu}\p{L}{2})/u;

@@ -5,8 +5,7 @@ const { classifyDetail, endsWithPlace } = require('./details');
 const { isQuantityText } = require('./quantities');
 const { getLetterCase, isProse } = require('./wording');
 
-// The reader often loses one of the spaces around a dash.
-const SEPARATOR_PATTERN = / [-–~]|(?<=\S)[-–] |—|: | ?[|丨•] ?| · ?|· | \/\/ | {2}/;
+const SEPARATOR_PATTERN = / [-~] | ?– ?(?!\d)|—|: | ?[|丨•] ?| · ?|· | \/\/ | {2}/;
 const PARENTHESIS_PATTERN = /[([]([^()[\]]*)[)\]]?/g;
 const EDGE_CHARACTERS = ' ,;:|/•·–—-=~@$€£¥';
 // "MOJITO Rum and mint", but not "DDH Pale Ale".
@@ -69,6 +68,8 @@ function splitAtIngredients(text, line) {
 
 /** Splits "Landlord-Pale Ale", whose dash lost both spaces, but not "Fernet-Branca". */
 function splitAtHyphen(text) {
+  const spacedIndex = text.search(/(?<= )-|(?<= \S{1,20})- /);
+  if (spacedIndex > 0) return splitAt(text, spacedIndex);
   const index = text.indexOf('-');
   const rest = text.slice(index + 1);
   const isDetail =
@@ -90,10 +91,12 @@ function splitAtOrigin(text) {
 }
 
 /** Splits "Finca Alta Malbec Argentina", but not "Taste of Italy". */
-function splitAtCountry(text) {
-  const term = findTerms(text).at(-1);
-  if (term?.kind !== 'country' || text.slice(term.start).toLowerCase() !== term.name.toLowerCase())
-    return [text];
+function splitAtCountry(text, { isPhotographed }) {
+  const terms = findTerms(text);
+  const term = terms.at(-1);
+  const isOrigin =
+    term?.kind === 'country' || (term?.kind === 'region' && terms.at(-2)?.kind === 'style');
+  if (!isPhotographed || !isOrigin || /\p{L}/u.test(text.slice(term.end))) return [text];
   const words = text.slice(0, term.start).trim().split(' ');
   const isSuffix =
     words.length >= MIN_NAME_WORDS_BEFORE_COUNTRY && !CONNECTORS.hasPhrase(words.at(-1));

@@ -28,7 +28,8 @@ function getLetterCase(text) {
 function isProse(text) {
   const wordCount = countMatches(text, CASED_WORD_PATTERN);
   const separatorCount = countMatches(text, LIST_SEPARATOR_PATTERN);
-  if (wordCount > MAX_NAME_WORDS || separatorCount >= 2) return true;
+  if (wordCount > MAX_NAME_WORDS || text.length > 2 * MAX_USUAL_NAME_LENGTH || separatorCount >= 2)
+    return true;
   const hints = [
     separatorCount > 0,
     text.length > MAX_USUAL_NAME_LENGTH,

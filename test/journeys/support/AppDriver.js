@@ -20,6 +20,15 @@ export class AppDriver {
     await this.open();
   }
 
+  /** Waits for the write in progress first, as closing an app by hand takes longer than a write. */
+  async restart() {
+    await this.page.evaluate(async () => {
+      const database = await globalThis.aftersipServices.openDatabase();
+      while (await database.isInTransactionAsync());
+    });
+    await this.page.reload();
+  }
+
   /** Screens under the current one stay mounted, so only visible elements count. */
   getByRole(role, name) {
     return this.page.getByRole(role, { name, exact: true }).filter({ visible: true });

@@ -65,6 +65,7 @@ module.exports = {
   FOODS: createVocabulary(addPluralKeys(listPhraseKeys(foodPhrases))),
   NOTICES: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.notices))),
   SERVINGS: createVocabulary(listPhraseKeys(wordLists.servings)),
+  SIZE_SUFFIXES: createVocabulary(listPhraseKeys(wordLists.sizeSuffixes)),
   STYLE_QUALIFIERS: createVocabulary(listPhraseKeys(wordLists.styleQualifiers)),
   TASTING_WORDS: createVocabulary(listPhraseKeys(wordLists.tastingWords)),
   createVocabulary,

@@ -4,6 +4,7 @@ const { computeFraction } = require('../../text/statistics');
 const { listDetails } = require('./details');
 
 const MAX_DESCRIPTION_LINES = 6;
+const MIN_PRODUCER_FIRST_COUNT = 3;
 const MIN_PRODUCER_FIRST_FRACTION = 0.4;
 // Tap list software prints the style after the name, over a line like "5% ABV • 30 IBU • Brewery".
 const TAP_LIST_LINE_PATTERN = /^[\d.]{1,5} ?% ?ABV.{0,12}[•·]/i;
@@ -30,7 +31,7 @@ function assignByContent(entry, details, isProducerFirst) {
   const listTexts = (kind) =>
     details.filter((detail) => detail.kind === kind).map(({ text }) => text);
   const properNouns = listTexts('properNoun');
-  if (isProducerFirst && details[0]?.kind === 'properNoun') {
+  if (isProducerFirst && details[0]?.kind === 'properNoun' && !/\d$/.test(entry.name)) {
     return { name: properNouns[0], producer: entry.name, style: listTexts('style')[0] };
   }
   const isStyleCell = (text) => entry.nameLine.isTabular && text === entry.details[1];
@@ -46,15 +47,18 @@ function isProducerFirstMenu(detailsByEntry) {
   const pairs = [...detailsByEntry].filter(([, [first]]) =>
     ['properNoun', 'producer'].includes(first?.kind),
   );
-  const startsWithProducer = ([entry, [first]]) =>
-    first.kind === 'properNoun' &&
-    entry.nameLine.detailKind === 'producer' &&
-    !/\d/.test(entry.name);
-  return (
-    computeFraction(pairs, startsWithProducer) >= MIN_PRODUCER_FIRST_FRACTION &&
-    pairs.length > detailsByEntry.size / 3 &&
-    !pairs.some(([, [first]]) => first.kind === 'producer')
-  );
+  if (
+    pairs.length <
+    Math.max(MIN_PRODUCER_FIRST_COUNT, MIN_PRODUCER_FIRST_FRACTION * detailsByEntry.size)
+  )
+    return false;
+  if (pairs.some(([, [first]]) => first.kind === 'producer')) return false;
+  // A brand is also the name of its drink, and a pasted table usually starts with the name.
+  const startsWithProducer = ([{ nameLine }]) =>
+    nameLine.isTabular && !nameLine.isPhotographed
+      ? nameLine.isCompany
+      : nameLine.detailKind === 'producer';
+  return computeFraction(pairs, startsWithProducer) >= MIN_PRODUCER_FIRST_FRACTION;
 }
 
 function buildDescription({ details, descriptionLines }, name) {

@@ -9,11 +9,12 @@ const TRAILING_NUMBERS_PATTERN = new RegExp(
   String.raw`(?<!\b(?:no|nr|batch|bin|cask|vol|edition|series|release)\.?|[#°º])(?:[ -]|(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
   'iu',
 );
-const LEADING_NUMBER_PATTERN = /^\d{1,4}(?: +(?=\D)|$)/;
+const LEADING_NUMBER_PATTERN = /^[A-Z]?(\d{1,4})\.?(?: +(?=\D)|$)/;
 const LIST_SEPARATOR_PATTERN = /[,|•·]/;
 const COMMON_AGES = new Set([3, 5, 7, 8, 10, 12, 14, 15, 16, 17, 18, 21, 23, 25, 30, 40]);
 const AGED_COLLECTIONS = ['Whisky', 'Spirits'];
 const YEAR_RANGE = { min: 1500, max: 2049 };
+const GLASSES_PER_BOTTLE = { min: 2.5, max: 6 };
 const MIN_PRICED_FRACTION = 0.2;
 const MAX_PRICE_RATIO = 6;
 const MIN_NUMBERED_FRACTION = 0.25;
@@ -37,6 +38,7 @@ function findTrailingNumber(text = '') {
     text: text.slice(0, match.index),
     amount,
     isAgedDrink,
+    isWine: !isAgedDrink && terms.some((term) => term.collection === 'Wine'),
     mayBeAge: COMMON_AGES.has(amount) && otherAmounts.length === 0,
   };
 }
@@ -48,6 +50,16 @@ function applyTrailingPrice(line, candidate) {
     return applyTrailingPrice(line, earlier);
   }
   return { ...line, texts: line.texts.with(-1, candidate.text), price: candidate.amount };
+}
+
+/** Reads the 10 of "Malbec 10 | 38" as the price of a glass, since 38 fits a bottle. */
+function resolveGlassPrice(line) {
+  const candidate = line.price !== null && !line.isTabular && findTrailingNumber(line.texts.at(-1));
+  if (!candidate?.isWine) return line;
+  const ratio = line.price / candidate.amount;
+  return ratio >= GLASSES_PER_BOTTLE.min && ratio <= GLASSES_PER_BOTTLE.max
+    ? applyTrailingPrice(line, candidate)
+    : line;
 }
 
 /** Returns a function that moves a line's last number into its `price`, where `lines` support it. */
@@ -74,7 +86,7 @@ function createPriceResolver(lines) {
 
   return (line) => {
     const candidate = candidatesByLine.get(line);
-    if (!candidate || !hasBarePrices) return line;
+    if (!candidate || !hasBarePrices) return resolveGlassPrice(line);
     const { amount, isAgedDrink, mayBeAge } = candidate;
     const isAge = isAgedDrink ? !areAgedDrinksPriced : isAgeList && mayBeAge;
     const isOutlier = Math.max(amount / typicalPrice, typicalPrice / amount) > MAX_PRICE_RATIO;
@@ -87,7 +99,9 @@ function createPriceResolver(lines) {
 function createItemNumberResolver(lines) {
   const isNumbered = (line) =>
     LEADING_NUMBER_PATTERN.test(line.texts[0]) && /\D/.test(line.texts.join());
-  const numbers = lines.filter(isNumbered).map((line) => parseInt(line.texts[0], 10));
+  const numbers = lines
+    .filter(isNumbered)
+    .map((line) => Number(LEADING_NUMBER_PATTERN.exec(line.texts[0])[1]));
   const isNumberedList =
     numbers.length >= Math.max(MIN_NUMBERED_COUNT, MIN_NUMBERED_FRACTION * lines.length) &&
     numbers.some((number, index) => number + 1 === numbers[index + 1]);

@@ -3,9 +3,15 @@
 // A run of spaces or a dot leader. It sets a number apart from the name before it.
 const WIDE_SPACE = '  ';
 
+// Longer text is a description. The bound makes the work per row constant, whatever the input.
+const MAX_TEXT_LENGTH = 400;
+
 const INVISIBLE_PATTERN = /[\p{Cc}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff®™*†]/gu;
 const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 const LEADER_PATTERN = /(?:[.·_…–—-] ?){3,}|…+|\.\.(?!\d)/g;
+// Dietary marks such as "(VG, GF)", and the numbers of additives: "Cola 1,3,9", "Fanta¹".
+const FOOTNOTE_MARK_PATTERN =
+  / ?\((?:(?:v|ve|vg|gf|df|vegan)[,/ ]{0,2}){1,4}\)|[¹²³⁰⁴-⁹][,˒]?| \d\d?(?:,\d\d?){2,6}(?![\d.])|\b_{1,2}(?!_)|(?<!_)_{1,2}\b/gi;
 const BULLET_PATTERN =
   /^(?:[-–—+>•·∙●○◦▪■□◆◇►▶➤★☆✓]|\.(?!\d)|\p{Extended_Pictographic}\ufe0f?)+ */u;
 const ITEM_NUMBER_PATTERN = /^(?:#\d{1,3}[.):]? +|\d{1,3}[.)](?!\d) *)(?=\S)/;
@@ -22,11 +28,13 @@ function convertDigit(digit) {
 /** Returns `text` with ASCII digits, and with each leader or run of spaces as WIDE_SPACE. */
 function normalizeText(text) {
   return text
-    .replace(INVISIBLE_PATTERN, '')
+    .slice(0, MAX_TEXT_LENGTH)
     .replace(/\s/g, ' ')
+    .replace(INVISIBLE_PATTERN, '')
     .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
     .replace(OTHER_DIGIT_PATTERN, convertDigit)
     .replaceAll('٫', '.')
+    .replace(FOOTNOTE_MARK_PATTERN, '')
     .replace(LEADER_PATTERN, WIDE_SPACE)
     .replace(/ {2,}/g, WIDE_SPACE)
     .trim();

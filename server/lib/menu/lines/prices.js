@@ -5,7 +5,7 @@ const CURRENCY_CODE =
 const CURRENCY_PREFIX = String.raw`(?<!\p{L})(?:(?:R|US|A|C|NZ|HK|NT|S)\$|(?:${CURRENCY_CODE}|RM|Rp|Rs|[Kk]r|Fr)\.?)|\p{Sc}`;
 // "py6" is how a reader without Cyrillic spells "руб".
 const CURRENCY_WORD = String.raw`${CURRENCY_CODE}|[Ee]uros?|[Kk]r|z[łlt]|K[čc]|Ft|lei|TL|руб|py6|р|грн|лв|ريال|درهم|جنيه|บาท|[元円원đ]`;
-const CURRENCY_SUFFIX = String.raw` ?\p{Sc}(?!\d)| ?(?:${CURRENCY_WORD})(?!\p{L})\.?|[kK](?!\p{L})|[.,:/][-–]`;
+const CURRENCY_SUFFIX = String.raw` ?\p{Sc}(?!\d)|(?:,-)? ?(?:${CURRENCY_WORD})(?!\p{L})\.?|[kK](?!\p{L})|[.,:/][-–]`;
 
 const GROUPED_AMOUNT = String.raw`[1-9]\d{0,2}(?:[.,'’]\d{3}){1,2}(?:[.,]\d\d)?`;
 const AMOUNT = String.raw`(?:${GROUPED_AMOUNT}|\d{1,6}(?:[.,]\d\d?|[:'’]\d\d)?|\.\d\d(?![.,]\d))(?!\d)`;

@@ -7,6 +7,8 @@ const { getLetterCase, isProse } = require('./wording');
 
 const SEPARATOR_PATTERN = / [-~] | ?– ?(?!\d)|—|: | ?[|丨•] ?| · ?|· | \/\/ | {2}/;
 const PARENTHESIS_PATTERN = /[([]([^()[\]]*)[)\]]?/g;
+// What is left of a dot leader, unlike the period of "Co." or "V.S.O.P."
+const FINAL_PERIOD_PATTERN = /(?<=[^. ]{3}) ?\.$/;
 const EDGE_CHARACTERS = ' ,;:|/•·–—-=~@$€£¥';
 // "MOJITO Rum and mint", but not "DDH Pale Ale".
 const UPPER_CASE_NAME_PATTERN = /^(\P{Ll}*?\p{Lu}{3}\P{Ll}*?)(\p{Lu}?\p{Ll}{3}.*)$/u;
@@ -24,7 +26,10 @@ function trimPunctuation(text) {
   const characters = [...text];
   const isContent = (character) => !(EDGE_CHARACTERS + strayBrackets).includes(character);
   const end = characters.findLastIndex((character) => isContent(character) && character !== '(');
-  return characters.slice(characters.findIndex(isContent), end + 1).join('');
+  return characters
+    .slice(characters.findIndex(isContent), end + 1)
+    .join('')
+    .replace(FINAL_PERIOD_PATTERN, '');
 }
 
 function isAside(text) {

@@ -5,7 +5,6 @@ const helmet = require('helmet');
 
 const { createEntitlements } = require('./lib/billing');
 const { createQuota } = require('./lib/quota');
-const { trackReaderCapacity } = require('./lib/readerCapacity');
 const { createErrorHandler, rejectUnknownRoute } = require('./middleware/errors');
 const { createRateLimiter } = require('./middleware/rateLimit');
 const { createRequestLogger } = require('./middleware/requestLog');
@@ -25,7 +24,7 @@ function disableCaching(_req, res, next) {
 function createApp({
   config,
   db,
-  readerPool,
+  reader,
   parser,
   purchaseVerifiers,
   logger,
@@ -33,10 +32,9 @@ function createApp({
 }) {
   const entitlements = createEntitlements({ db, purchaseVerifiers, logger, getNow });
   const quota = createQuota({ db, entitlements, getNow });
-  const reader = trackReaderCapacity(readerPool, config.reader);
   const parseUpload = createUploadParser({
-    reader,
     memoryLimitBytes: config.uploadMemoryLimitBytes,
+    readerCapacity: config.reader.processCount + config.reader.queueLimit,
   });
 
   const app = express();
@@ -47,7 +45,7 @@ function createApp({
   app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['Retry-After'] }));
   app.use(disableCaching);
   // Health probes are frequent, so they are neither logged nor rate-limited.
-  app.use(createHealthRouter({ db, readerPool }));
+  app.use(createHealthRouter({ db, reader }));
   app.use(createRequestLogger(logger));
   app.use(createRateLimiter(config.rateLimitPerMinute));
 

@@ -46,18 +46,18 @@ function waitForShutdownSignal() {
 async function runServer({ config, purchaseVerifiers }) {
   const logger = pino({ level: config.logLevel, base: { pid: process.pid } });
   const db = await openDatabase(config.database);
-  const readerPool = createReaderPool({ ...config.reader, logger });
+  const reader = createReaderPool({ ...config.reader, logger });
   const parser = createParser();
-  await Promise.all([readerPool.start(), parser.start()]);
+  await Promise.all([reader.start(), parser.start()]);
 
-  const app = createApp({ config, db, readerPool, parser, purchaseVerifiers, logger });
+  const app = createApp({ config, db, reader, parser, purchaseVerifiers, logger });
   const httpServer = await startHttpServer(app, config);
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ port: httpServer.port }, 'Server listening');
 
   logger.info({ signal: await shutdownSignal }, 'Server stopping');
   await httpServer.close();
-  await Promise.all([readerPool.close(), parser.close()]);
+  await Promise.all([reader.close(), parser.close()]);
   db.close();
 }
 

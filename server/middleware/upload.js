@@ -6,12 +6,11 @@ const multer = require('multer');
 
 const { ApiError } = require('../lib/errors');
 const { MAX_PHOTO_BYTES } = require('../lib/photo');
+const { createUploadAdmission } = require('../lib/uploadAdmission');
 
 const MAX_FIELD_BYTES = 128 * 1024;
 const MAX_FIELD_COUNT = 8;
 const MAX_BODY_BYTES = MAX_PHOTO_BYTES + MAX_FIELD_COUNT * MAX_FIELD_BYTES;
-// A pasted menu with its context is normally smaller than this, and a photo is larger.
-const PHOTO_BODY_THRESHOLD_BYTES = 32 * 1024;
 const BYTE_LIMIT_BY_ERROR_CODE = {
   LIMIT_FILE_SIZE: MAX_PHOTO_BYTES,
   LIMIT_FIELD_VALUE: MAX_FIELD_BYTES,
@@ -39,36 +38,28 @@ function convertMultipartError(error) {
   return new ApiError('invalid_request', `${error.field ?? 'body'}: ${error.message}`);
 }
 
-/** Returns middleware that sets `req.body` and, for a `photo` part, `req.file`. */
-function createUploadParser({ reader, memoryLimitBytes }) {
-  let reservedBytes = 0;
-
-  function admitUpload(req, res) {
-    // A chunked body declares no size, so it reserves the maximum.
-    const bodyBytes = Number(req.get('Content-Length') ?? MAX_BODY_BYTES);
-    if (bodyBytes > MAX_BODY_BYTES) {
-      throw new ApiError(
-        'too_large',
-        `body: Exceeds ${MAX_BODY_BYTES} bytes, of which photo may take ${MAX_PHOTO_BYTES}`,
-      );
-    }
-    if (bodyBytes > PHOTO_BODY_THRESHOLD_BYTES && reader.isFull()) {
-      throw new ApiError('busy', 'The reading queue is full');
-    }
-    if (reservedBytes + bodyBytes > memoryLimitBytes) {
-      throw new ApiError('busy', 'Too many uploads are in progress');
-    }
-    reservedBytes += bodyBytes;
-    res.once('close', () => {
-      reservedBytes -= bodyBytes;
-    });
+// A chunked body declares no size, so it counts as the maximum.
+function getBodySize(req) {
+  const bodyBytes = Number(req.get('Content-Length') ?? MAX_BODY_BYTES);
+  if (bodyBytes > MAX_BODY_BYTES) {
+    throw new ApiError(
+      'too_large',
+      `body: Exceeds ${MAX_BODY_BYTES} bytes, of which photo may take ${MAX_PHOTO_BYTES}`,
+    );
   }
+  return bodyBytes;
+}
+
+/** Returns middleware that sets `req.body` and, for a `photo` part, `req.file`. */
+function createUploadParser({ memoryLimitBytes, readerCapacity }) {
+  const admitUpload = createUploadAdmission({ memoryLimitBytes, readerCapacity });
 
   return async function parseUpload(req, res, next) {
     if (!req.is('multipart/form-data')) {
       throw new ApiError('invalid_request', 'Content-Type: Expected multipart/form-data');
     }
-    admitUpload(req, res);
+    const releaseUpload = admitUpload(getBodySize(req));
+    res.once('close', releaseUpload);
     try {
       await readMultipartBody(req, res);
     } catch (error) {

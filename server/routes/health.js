@@ -3,9 +3,9 @@ const { Router } = require('express');
 
 const { ApiError } = require('../lib/errors');
 
-function createHealthRouter({ db, readerPool }) {
+function createHealthRouter({ db, reader }) {
   return Router().get('/health', async (_req, res) => {
-    if (!readerPool.isReady()) throw new ApiError('busy', 'The photo reader is not ready');
+    if (!reader.isReady()) throw new ApiError('busy', 'The photo reader is not ready');
     try {
       await db.execute('SELECT 1 FROM schema_migrations LIMIT 1');
     } catch (error) {

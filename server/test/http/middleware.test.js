@@ -3,6 +3,7 @@ const assert = require('node:assert/strict');
 const { describe, test } = require('node:test');
 
 const { BYTES_PER_MEGABYTE } = require('../../lib/photo');
+const { EXTRA_PHOTO_COUNT } = require('../../lib/uploadAdmission');
 const { assertRefusal } = require('../support/apiClient');
 const { encodeForm, postEncodedForm, startPartialUpload } = require('../support/rawUpload');
 const { renderBlankImage } = require('../support/samplePhotos');
@@ -88,6 +89,19 @@ describe('upload admission', () => {
     const response = await client.postScan({ photo });
     await upload.abort();
     assertRefusal(response, 503, 'busy');
+  });
+
+  test('past the limit on photos in progress, admits only a small body', async (t) => {
+    const server = await startTestServer(t, { env: { READER_QUEUE_LIMIT: '1' } });
+    const fields = { photo: Buffer.alloc(100_000) };
+    const startUpload = () => startPartialUpload(`${server.url}/scan`, fields);
+    const uploads = await Promise.all(Array.from({ length: 2 + EXTRA_PHOTO_COUNT }, startUpload));
+
+    const photoResponse = await server.createClient().postScan(fields);
+    const textResponse = await server.createClient().postPick();
+    await Promise.all(uploads.map((upload) => upload.abort()));
+    assertRefusal(photoResponse, 503, 'busy');
+    assert.equal(textResponse.status, 200);
   });
 
   test('a client without keep-alive gets an early refusal, not a reset', async (t) => {

@@ -1,6 +1,6 @@
 // POST /scan and POST /pick with photos and the real reader, and the scan quota.
 const assert = require('node:assert/strict');
-const { EventEmitter, once } = require('node:events');
+const { once } = require('node:events');
 const { test } = require('node:test');
 
 const { buildNameKey } = require('@aftersip/common/text');
@@ -13,23 +13,11 @@ const {
   renderSampleMenu,
 } = require('../support/samplePhotos');
 const { setUpReader, startTestServer } = require('../support/testServer');
-const { waitUntil } = require('../support/waitUntil');
 
 const reader = setUpReader({ processCount: 1, queueLimit: 2 });
 
 async function setUpClient(t) {
   return (await startTestServer(t, { reader })).createClient();
-}
-
-/** Starts a server whose reads wait until `resumeReads` is called. */
-async function startPausedServer(t, env) {
-  const events = new EventEmitter();
-  const readText = t.mock.fn(async (photo, options) => {
-    await once(events, 'resume');
-    return reader.readText(photo, options);
-  });
-  const server = await startTestServer(t, { env, reader: { readText } });
-  return { server, readText, resumeReads: () => events.emit('resume') };
 }
 
 for (const format of ['jpeg', 'png', 'webp']) {
@@ -109,23 +97,6 @@ test('a full reading queue answers busy and costs nothing', async (t) => {
   assertRefusal(response, 503, 'busy');
   assert.equal(response.headers.get('Retry-After'), '5');
   assert.equal((await client.getAllowance()).scansLeft, 1);
-});
-
-test('a large upload is refused unparsed while the reader is full', async (t) => {
-  const { server, readText, resumeReads } = await startPausedServer(t, { READER_QUEUE_LIMIT: '1' });
-  const photo = await renderBlankImage();
-  const scans = [
-    server.createClient().postScan({ photo }),
-    server.createClient().postScan({ photo }),
-  ];
-  await waitUntil(() => readText.mock.callCount() === scans.length);
-
-  const uploadResponse = await server.createClient().postScan({ photo: Buffer.alloc(100_000) });
-  const textResponse = await server.createClient().postPick();
-  resumeReads();
-  await Promise.all(scans);
-  assertRefusal(uploadResponse, 503, 'busy');
-  assert.equal(textResponse.status, 200);
 });
 
 test('a connection that drops as the read finishes costs nothing', async (t) => {

@@ -51,7 +51,7 @@ async function startTestServer(testContext, { env, reader, purchaseVerifiers } =
     db,
     getNow,
     parser,
-    readerPool: reader ?? createReaderPool(),
+    reader: reader ?? createReaderPool(),
     purchaseVerifiers: { ...createPurchaseVerifiers(config), ...purchaseVerifiers },
     logger: pino({ base: null }, { write: (line) => logLines.push(line) }),
   });

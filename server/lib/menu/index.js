@@ -1,12 +1,13 @@
-// Reads the drinks off a menu: layout, lines, entries, items. See docs/menus.md.
+// Reads the drinks off a menu: layout, lines, roles, entries, items. See docs/menus.md.
 const { buildEntries } = require('./entries');
 const { buildItems } = require('./items');
 const { layOutText } = require('./layout/pastedText');
 const { layOutPage } = require('./layout/photoPage');
 const { parseLines } = require('./lines');
+const { assignRoles } = require('./roles');
 
 function parseColumns(columns) {
-  return buildItems(buildEntries(parseLines(columns)));
+  return buildItems(buildEntries(assignRoles(parseLines(columns))));
 }
 
 /**

@@ -1,58 +1,60 @@
 // Groups lines into entries: a name with its details and price, in the section of its heading.
-const { buildProfile } = require('./profile');
-const { assignRoles } = require('./roles');
 const { UNTITLED_SECTION, openSection } = require('./sections');
 const { parseTableHeader } = require('./tableHeaders');
 
-function createEntry(line, scope) {
-  return {
-    ...scope,
-    nameLine: line,
-    name: '',
-    details: [],
-    descriptionLines: [],
-    price: null,
-    abv: null,
-    hasVolume: false,
-  };
+const ROOT_SCOPE = { section: UNTITLED_SECTION, tableFields: null };
+
+/** Splits `lines` into groups: the lines of one entry, or a single heading or note. */
+function groupLines(lines) {
+  const groups = [];
+  lines.forEach((line, index) => {
+    const continuesGroup =
+      ['continuation', 'description'].includes(line.role) || lines[index - 1]?.role === 'byline';
+    if (continuesGroup) groups.at(-1).push(line);
+    else groups.push([line]);
+  });
+  return groups;
 }
 
-function addLine(entry, line, role) {
-  if (role === 'description') {
-    entry.descriptionLines.push(line);
-  } else {
-    entry.name = `${entry.name} ${line.name}`.trim();
-    entry.details.push(...line.details);
-  }
-  entry.price ??= line.price ?? line.foldedPrice;
-  entry.abv ??= line.abv ?? line.foldedAbv;
-  entry.hasVolume ||= line.hasVolume;
+/** Returns the entry that `lines` make up, or null if none of them is a name. */
+function buildEntry(lines) {
+  const selectLines = (...roles) => lines.filter((line) => roles.includes(line.role));
+  const findValue = (getValue) => lines.map(getValue).find((value) => value !== null) ?? null;
+  const nameLines = selectLines('name', 'continuation');
+  if (nameLines.length === 0) return null;
+  return {
+    nameLine: nameLines[0],
+    name: nameLines.map((line) => line.name).join(' '),
+    details: nameLines.flatMap((line) => line.details),
+    byline: selectLines('byline')[0]?.name ?? null,
+    descriptionLines: selectLines('description'),
+    price: findValue((line) => line.price ?? line.foldedPrice),
+    abv: findValue((line) => line.abv ?? line.foldedAbv),
+    hasVolume: lines.some((line) => line.hasVolume),
+  };
 }
 
 /** Returns the entries of `columns`, drinks and food alike, column by column. */
 function buildEntries(columns) {
-  const profile = buildProfile(columns);
   const scopesByRow = new Map();
   const entries = [];
-
-  for (const [columnIndex, { lines, parentRow }] of columns.entries()) {
-    let scope = scopesByRow.get(parentRow) ?? { section: UNTITLED_SECTION, tableFields: null };
-    const roles = assignRoles(lines, profile);
-    roles.forEach((role, index) => {
-      const line = lines[index];
-      const tableFields = parseTableHeader(line);
-      if (tableFields) scope = { ...scope, tableFields };
-      else if (role === 'heading') scope = { ...scope, section: openSection(line, scope.section) };
-      else if (role !== 'note' && role !== 'byline') {
-        const byline = roles[index - 1] === 'byline' ? lines[index - 1].name : null;
-        if (role === 'name' || entries.length === 0)
-          entries.push(createEntry(line, { ...scope, columnIndex, byline }));
-        addLine(entries.at(-1), line, role);
+  columns.forEach(({ lines, parentRow }, columnIndex) => {
+    let scope = scopesByRow.get(parentRow) ?? ROOT_SCOPE;
+    for (const group of groupLines(lines)) {
+      const [firstLine] = group;
+      const tableFields = parseTableHeader(firstLine);
+      const entry = buildEntry(group);
+      if (tableFields) {
+        scope = { ...scope, tableFields };
+      } else if (firstLine.role === 'heading') {
+        scope = { ...scope, section: openSection(firstLine, scope.section) };
+      } else if (entry) {
+        entries.push({ ...entry, ...scope, columnIndex });
       }
-      for (const row of line.rows) scopesByRow.set(row, scope);
-    });
-  }
-  return entries.filter((entry) => entry.name);
+      for (const row of group.flatMap((line) => line.rows)) scopesByRow.set(row, scope);
+    }
+  });
+  return entries;
 }
 
 module.exports = { buildEntries };

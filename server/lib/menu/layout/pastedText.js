@@ -24,7 +24,7 @@ function layOutText(text) {
         .filter((cell) => /[\p{L}\p{N}]/u.test(cell)),
       fontSize: HEADING_MARKUP_PATTERN.test(content) ? HEADING_FONT_SIZE : 1,
       gapAbove,
-      indent: line.length - line.trimStart().length,
+
       confidence: 1,
       isPhotographed: false,
     });

@@ -42,8 +42,7 @@ function layOutPage(page) {
       const upper = column.rows[index - 1] ?? column.parentRow ?? row;
       const gap = row.centerY - upper.centerY - (row.fontSize + upper.fontSize) / 2;
       row.gapAbove = upper === row ? 1 : gap / lineHeight;
-      row.indent = row.left / lineHeight;
-      row.center = (row.left + row.right) / 2 / lineHeight;
+
       row.isPhotographed = true;
       row.mayBeWrapped = index > 0 && mayBeWrapped(column.rows, index);
     });

@@ -24,7 +24,7 @@ const OTHER_MEASURE_PATTERN =
   /(?<![\d.,])(?:\d{1,4}|n\/a) ?(?:IBUs?|EBC|k?cals?|kj|gr?|pcs?)(?![\p{L}'’&:])|\bIBUs?:? ?(?:\d{1,3}(?![\d.,])|n\/a)/giu;
 const SET_APART_NUMBERS_PATTERN = /(?: {2}| [-–—|•·@] ?|[–—|] ?|[:-] )(?=\d[\d .,/|]{0,30}$)/;
 // "B-52" and "V8", but not the sizes "S3", "M4" and "L5".
-const CODE_NAME_PATTERN = /^(?![SML])[A-Z]-?\d{1,3}(?: |$)|^\d & \d/;
+const CODE_NAME_PATTERN = /^(?![SML])[A-Z]-?\d{1,3}(?: |$)/;
 // The position between a price and a capitalised word.
 const ITEM_BREAK_PATTERN =
   /(?=\p{Lu}\p{L}{2})(?<=\p{L}.{0,12}(?:\p{Sc} ?\d{1,3}|\d[.,]\d\d ?\p{Sc}?)[,;]? )/u;

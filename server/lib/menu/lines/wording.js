@@ -5,6 +5,8 @@ const CASED_WORD_PATTERN = /[\p{Lu}\p{Ll}][\p{L}\p{M}'’]*/gu;
 const LIST_SEPARATOR_PATTERN = /[,、،;+·•/]/g;
 // The reader lowers the case of some capitals, so upper case is judged by the majority.
 const MIN_UPPER_CASE_FRACTION = 0.7;
+// These are upper case on every menu.
+const STYLE_ACRONYM_PATTERN = /^(?:[A-Z]{1,3}PA|ESB)$/;
 const MIN_SENTENCE_WORDS = 5;
 const MAX_NAME_WORDS = 9;
 const MAX_USUAL_NAME_LENGTH = 40;
@@ -18,7 +20,8 @@ function getLetterCase(text) {
   const words = text.match(CASED_WORD_PATTERN);
   if (!words) return 'none';
   const letterCount = countMatches(text, /[\p{Lu}\p{Ll}]/gu);
-  if (countMatches(text, /\p{Lu}/gu) >= MIN_UPPER_CASE_FRACTION * letterCount) return 'upper';
+  const isUpperCase = countMatches(text, /\p{Lu}/gu) >= MIN_UPPER_CASE_FRACTION * letterCount;
+  if (isUpperCase) return STYLE_ACRONYM_PATTERN.test(text) ? 'none' : 'upper';
   if (!isCapitalized(words[0])) return 'lower';
   const laterWords = words.slice(1).filter((word) => !CONNECTORS.hasPhrase(word));
   return laterWords.filter(isCapitalized).length >= laterWords.length / 2 ? 'title' : 'sentence';

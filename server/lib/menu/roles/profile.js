@@ -1,0 +1,89 @@
+// Measures the conventions of one menu, against which each of its lines is judged.
+const { computeFraction, computeMedian, computeQuantile } = require('../../text/statistics');
+const { hasOwnPrice, hasPrice, isCategory } = require('./lineTraits');
+
+const MIN_SAMPLE_COUNT = 3;
+const MIN_SAMPLE_FRACTION = 0.3;
+const MIN_PRICED_COUNT = 2;
+const MIN_PRICED_FRACTION = 0.15;
+const DOMINANT_FRACTION = 0.7;
+const RARE_FRACTION = 0.2;
+// A sample of names includes some short descriptions, which are set smaller.
+const NAME_SIZE_QUANTILE = 0.6;
+const LONG_NAME_QUANTILE = 0.7;
+const GAP_QUANTILES = { narrow: 0.25, wide: 0.75 };
+
+const isShortLine = (line) => !line.isProse && !line.isNotice && !isCategory(line);
+
+/** Returns the `lines` that satisfy `predicate` if there are enough of them, otherwise all. */
+function narrowSample(lines, predicate) {
+  const sample = lines.filter(predicate);
+  const minCount = Math.max(MIN_SAMPLE_COUNT, MIN_SAMPLE_FRACTION * lines.length);
+  return sample.length >= minCount ? sample : lines;
+}
+
+function measureNames(names) {
+  const isDominant = (...letterCases) =>
+    computeFraction(names, (line) => letterCases.includes(line.letterCase)) >= DOMINANT_FRACTION;
+  return {
+    typicalName: {
+      fontSize: computeQuantile(
+        names.map((line) => line.fontSize),
+        NAME_SIZE_QUANTILE,
+      ),
+      confidence: computeMedian(names.map((line) => line.confidence)),
+    },
+    longNameLength: computeQuantile(
+      names.map((line) => line.text.length),
+      LONG_NAME_QUANTILE,
+    ),
+    hasUpperCaseNames: isDominant('upper'),
+    hasTitleCaseNames: isDominant('upper', 'title'),
+    hasCapitalizedNames: isDominant('upper', 'title', 'sentence', 'none'),
+    hasMixedCaseNames: isDominant('title', 'sentence', 'lower'),
+  };
+}
+
+/** Returns the profile of the menu in `columns`, from a guess at which lines are names. */
+function estimateProfile(columns) {
+  const lines = columns.flatMap((column) => column.lines);
+  const shortLines = lines.filter(isShortLine);
+  const candidates = narrowSample(
+    shortLines.length > 0 ? shortLines : lines,
+    (line) => line.letterCase !== 'lower',
+  );
+  const gaps = columns.flatMap((column) =>
+    column.lines
+      .filter(
+        (line, index) => index > 0 && !isCategory(line) && !isCategory(column.lines[index - 1]),
+      )
+      .map((line) => line.gapAbove),
+  );
+  const minPricedCount = Math.max(MIN_PRICED_COUNT, MIN_PRICED_FRACTION * candidates.length);
+  return {
+    ...measureNames(narrowSample(candidates, hasOwnPrice)),
+    narrowGap: computeQuantile(gaps, GAP_QUANTILES.narrow),
+    wideGap: computeQuantile(gaps, GAP_QUANTILES.wide),
+    isPriced: lines.filter(hasPrice).length >= minPricedCount,
+    hasDescriptions: false,
+    lacksDescriptions: false,
+  };
+}
+
+/** Returns `profile` measured again from `lines`, which have the `role` of a first reading. */
+function refineProfile(profile, lines) {
+  const entryLines = lines.filter(({ role }) => role === 'name' || role === 'description');
+  const names = entryLines.filter(({ role }) => role === 'name');
+  if (names.length < MIN_SAMPLE_COUNT) return profile;
+  const describedNames = entryLines.filter(
+    ({ role }, index) => role === 'name' && entryLines[index + 1]?.role === 'description',
+  );
+  return {
+    ...profile,
+    ...measureNames(narrowSample(names, hasOwnPrice)),
+    hasDescriptions: describedNames.length > names.length / 2,
+    lacksDescriptions: describedNames.length <= RARE_FRACTION * names.length,
+  };
+}
+
+module.exports = { estimateProfile, refineProfile };

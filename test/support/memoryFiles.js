@@ -1,4 +1,4 @@
-// The file and image services over a Map. An "encoded" image's bytes are its source URI as text.
+// The file, image and document services in memory. An "encoded" image's bytes are its source URI.
 
 export function createMemoryFiles(documentsUri = 'file:///documents') {
   const bytesByPath = new Map();
@@ -24,4 +24,33 @@ export function createMemoryFiles(documentsUri = 'file:///documents') {
 
 export function createMemoryImages() {
   return { encodeJpeg: async (sourceUri) => sourceUri, clearCaches: async () => {} };
+}
+
+/** Returns `content` (text or bytes) in the shape of a picked document. */
+export function createMemoryDocument(content, name = 'document') {
+  const bytes = Buffer.from(content);
+  return {
+    name,
+    bytes,
+    size: bytes.length,
+    readBytes: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
+    release() {},
+  };
+}
+
+/** The picker returns `documentsToPick` in order, then cancels. */
+export function createMemoryDocuments(documentsToPick = []) {
+  const sharedDocuments = [];
+  return {
+    pickDocument: async () => documentsToPick.shift() ?? null,
+
+    async shareDocument({ name }, writeContent) {
+      const chunks = [];
+      await writeContent((bytes) => chunks.push(Buffer.from(bytes)));
+      sharedDocuments.push(createMemoryDocument(Buffer.concat(chunks), name));
+    },
+
+    /** Not part of the service: what the share sheet received. */
+    sharedDocuments,
+  };
 }

@@ -2,6 +2,7 @@
 import { createMemoryReminders } from '../../../test/support/memoryReminders';
 import DateTimeInput from './DateTimeInput';
 import { showDialog } from './dialogs';
+import { documents } from './documents';
 import { createBrowserFiles } from './files';
 import { createBrowserSystem } from './system';
 
@@ -15,6 +16,7 @@ export function createBrowserStandIns(deviceServices) {
   const { files, filesLoaded } = createBrowserFiles();
   return {
     DateTimePicker: DateTimeInput,
+    documents,
     files,
     // The app renders once the database is open, and then resolves file URIs synchronously.
     openDatabase: () => filesLoaded.then(deviceServices.openDatabase),

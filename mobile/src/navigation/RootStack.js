@@ -19,6 +19,8 @@ import SmartPickScreen from '../screens/pick/SmartPickScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
 import TimelineScreen from '../screens/stats/TimelineScreen';
 import TastingEditorScreen from '../screens/tasting/TastingEditorScreen';
+import ImportScreen from '../screens/transfer/ImportScreen';
+import RestoreScreen from '../screens/transfer/RestoreScreen';
 import WishlistEditorScreen from '../screens/wishlist/WishlistEditorScreen';
 import { selectIsOnboarded } from '../store/selectors/device';
 import MainTabs from './MainTabs';
@@ -51,6 +53,8 @@ export default function RootStack() {
           <Stack.Screen name="MenuText" component={MenuTextScreen} />
           <Stack.Screen name="PickResult" component={PickResultScreen} />
           <Stack.Screen name="PastPicks" component={PastPicksScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
         </Stack.Group>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openDatabase } from './database';
 import { showDialog } from './dialogs';
+import { documents } from './documents';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
@@ -16,6 +17,7 @@ import { system } from './system';
 export const deviceServices = {
   appVersion: Constants.expoConfig.version,
   DateTimePicker,
+  documents,
   files,
   generateId: randomUUID,
   haptics,

@@ -1,8 +1,8 @@
 // Every change to the diary, as a pure function from the diary to the next diary. Each one keeps
 // references intact: no tasting without its drink, no unused tag, no missing collection.
-import { removeById, upsertById } from '../arrays';
+import { indexById, removeById, upsertById } from '../arrays';
 import { OTHER_COLLECTION_ID } from './collections';
-import { insertTasting } from './tastingOrder';
+import { insertTasting, sortTastings } from './tastingOrder';
 
 function removeUnusedTags(diary) {
   const usedTagIds = new Set(diary.drinks.flatMap(({ tagIds }) => tagIds));
@@ -82,4 +82,13 @@ export function removePick(diary, pickId) {
     picks: removeById(diary.picks, pickId),
     wishlist: diary.wishlist.map(detachPick),
   };
+}
+
+/** `entitiesByTable` has the shape of a diary. Each entity is added, or replaces one with its ID. */
+export function putEntities(diary, entitiesByTable) {
+  const nextDiary = { ...diary };
+  for (const [tableName, entities] of Object.entries(entitiesByTable)) {
+    nextDiary[tableName] = [...indexById([...diary[tableName], ...entities]).values()];
+  }
+  return removeUnusedTags({ ...nextDiary, tastings: sortTastings(nextDiary.tastings) });
 }

@@ -1,9 +1,13 @@
 // The rule that decides when two drinks are the same.
 import { buildNameKey } from '@aftersip/common/text';
-import { groupBy } from '../arrays';
 
 function getProducerKey({ producer }) {
   return buildNameKey(producer ?? '');
+}
+
+/** Returns a key that is equal for drinks whose name and producer both agree. */
+export function buildDrinkKey(drink) {
+  return `${buildNameKey(drink.name)}\n${getProducerKey(drink)}`;
 }
 
 /**
@@ -11,18 +15,26 @@ function getProducerKey({ producer }) {
  * fields agree; a missing producer matches when only one indexed drink has that name.
  */
 export function createDrinkMatcher(drinks) {
-  const drinksByName = groupBy(drinks, ({ name }) => buildNameKey(name));
+  const firstDrinkByKey = new Map();
+  // The value is null for a name that several drinks have.
+  const onlyDrinkByName = new Map();
 
-  function findMatch(candidate) {
-    const sameNameDrinks = drinksByName.get(buildNameKey(candidate.name)) ?? [];
-    const producerKey = getProducerKey(candidate);
-    const exactMatch = sameNameDrinks.find((drink) => getProducerKey(drink) === producerKey);
-    if (exactMatch) return exactMatch;
-    if (sameNameDrinks.length !== 1) return null;
-
-    const [onlyDrink] = sameNameDrinks;
-    return producerKey === '' || getProducerKey(onlyDrink) === '' ? onlyDrink : null;
+  function addDrink(drink) {
+    const drinkKey = buildDrinkKey(drink);
+    if (!firstDrinkByKey.has(drinkKey)) firstDrinkByKey.set(drinkKey, drink);
+    const nameKey = buildNameKey(drink.name);
+    onlyDrinkByName.set(nameKey, onlyDrinkByName.has(nameKey) ? null : drink);
   }
 
-  return { findMatch };
+  function findMatch(candidate) {
+    const exactMatch = firstDrinkByKey.get(buildDrinkKey(candidate));
+    if (exactMatch) return exactMatch;
+
+    const onlyDrink = onlyDrinkByName.get(buildNameKey(candidate.name));
+    if (!onlyDrink) return null;
+    return getProducerKey(candidate) === '' || getProducerKey(onlyDrink) === '' ? onlyDrink : null;
+  }
+
+  drinks.forEach(addDrink);
+  return { addDrink, findMatch };
 }

@@ -8,6 +8,7 @@ import useConfirmedDeletion from '../../hooks/useConfirmedDeletion';
 import useServices from '../../hooks/useServices';
 import { deleteAllData } from '../../store/thunks/settings';
 import { spacing } from '../../theme';
+import TransferGroup from '../transfer/TransferGroup';
 import GeneralGroup from './GeneralGroup';
 import RemindersGroup from './RemindersGroup';
 import SubscriptionGroup from './SubscriptionGroup';
@@ -37,6 +38,7 @@ export default function SettingsScreen() {
         </RowGroup>
         <GeneralGroup />
         <RemindersGroup />
+        <TransferGroup />
         <PrivacyGroup />
         <RowGroup>
           <Row

@@ -24,6 +24,7 @@ const diarySlice = createSlice({
     wishlistItemDeleted: createCaseReducer(changes.removeWishlistItem),
     pickSaved: createCaseReducer(changes.putPick),
     pickDeleted: createCaseReducer(changes.removePick),
+    entitiesMerged: createCaseReducer(changes.putEntities),
   },
 });
 

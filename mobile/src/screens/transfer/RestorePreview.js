@@ -1,0 +1,51 @@
+// What a backup will add, and the button that restores it.
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Button, RowGroup, ScreenFooter, ScreenScrollView, SwitchRow } from '../../components/ui';
+import { useFormatters } from '../../i18n/FormattersContext';
+import { getLocalDay } from '../../lib/dates';
+import { restoreBackup } from '../../store/thunks/backup';
+import AdditionCounts, { hasAdditions } from './AdditionCounts';
+import ChosenFile from './ChosenFile';
+import TransferError from './TransferError';
+
+export default function RestorePreview({ transfer, includesSettings, onIncludesSettingsChange }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { formatDate } = useFormatters();
+  const { backup, photoUris, updatedDrinks } = transfer.preview;
+  const additions = { ...transfer.preview.additions, photos: photoUris };
+  const hasUpdates = updatedDrinks.length > 0;
+  const commit = (onProgress) => dispatch(restoreBackup(backup, { includesSettings, onProgress }));
+  return (
+    <>
+      <ScreenScrollView gap="lg">
+        <TransferError message={transfer.errorMessage} />
+        <ChosenFile
+          label={t('restore.createdOn', { date: formatDate(getLocalDay(backup.createdAt)) })}
+          onPress={transfer.chooseFile}
+        />
+        <AdditionCounts
+          additions={additions}
+          footnote={hasUpdates && t('restore.updatedDrinks', { total: updatedDrinks.length })}
+        />
+        <RowGroup>
+          <SwitchRow
+            icon="settings-outline"
+            label={t('restore.settings')}
+            hint={t('restore.settingsHint')}
+            isOn={includesSettings}
+            onChange={onIncludesSettingsChange}
+          />
+        </RowGroup>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button
+          label={t('restore.submit')}
+          disabled={!hasAdditions(additions) && !hasUpdates && !includesSettings}
+          onPress={() => transfer.savePreview(commit)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,8 +1,10 @@
 // The word lists in data/, indexed for lookup regardless of case, accents and spaces.
 const { buildNameKey } = require('@aftersip/common/text');
 
+const knowledge = require('../knowledge');
 const foodPhrases = require('./data/foods.json');
 const wordLists = require('./data/words.json');
+const { memoizeByText } = require('./memoize');
 
 // In these scripts a word can start at any character, so each character is a token.
 const UNSPACED_CHARACTER = String.raw`[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー\p{sc=Hang}\p{sc=Thai}]`;
@@ -13,13 +15,15 @@ const WORD_PATTERN = new RegExp(
 const MAX_PHRASE_WORDS = 6;
 
 /** Returns the words of `text` as `{ key, start, end }`. Digits and punctuation are skipped. */
-function splitWords(text) {
-  return Array.from(text.matchAll(WORD_PATTERN), ({ 0: word, index }) => ({
+const splitWords = memoizeByText((text) =>
+  Array.from(text.matchAll(WORD_PATTERN), ({ 0: word, index }) => ({
     key: buildNameKey(word),
     start: index,
     end: index + word.length,
-  }));
-}
+  })),
+);
+
+const findTerms = memoizeByText(knowledge.findTerms);
 
 /** Returns the lookup keys of a data file's `{ language: 'phrase, phrase' }` record. */
 function listPhraseKeys(phrasesByLanguage) {
@@ -39,13 +43,15 @@ function createVocabulary(phraseKeys) {
   /** Returns `{ key, start, end }` of every phrase in `text`, in order of `start`. */
   function findPhrases(text) {
     const words = splitWords(text);
-    return words.flatMap(({ start }, index) => {
+    const phrases = [];
+    words.forEach(({ start }, index) => {
       let key = '';
-      return words.slice(index, index + MAX_PHRASE_WORDS).flatMap((word) => {
+      for (const word of words.slice(index, index + MAX_PHRASE_WORDS)) {
         key += word.key;
-        return keys.has(key) ? [{ key, start, end: word.end }] : [];
-      });
+        if (keys.has(key)) phrases.push({ key, start, end: word.end });
+      }
     });
+    return phrases;
   }
 
   return {
@@ -61,6 +67,7 @@ const addPluralKeys = (keys) => keys.flatMap((key) => [key, `${key}s`]);
 module.exports = {
   COMPANIES: createVocabulary(listPhraseKeys(wordLists.companies)),
   CONNECTORS: createVocabulary(listPhraseKeys(wordLists.connectors)),
+  DESSERTS_IN_DRINK_NAMES: createVocabulary(listPhraseKeys(wordLists.dessertsInDrinkNames)),
   EXTRAS: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.extras))),
   FOODS: createVocabulary(addPluralKeys(listPhraseKeys(foodPhrases))),
   NOTICES: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.notices))),
@@ -69,6 +76,7 @@ module.exports = {
   STYLE_QUALIFIERS: createVocabulary(listPhraseKeys(wordLists.styleQualifiers)),
   TASTING_WORDS: createVocabulary(listPhraseKeys(wordLists.tastingWords)),
   createVocabulary,
+  findTerms,
   listPhraseKeys,
   listUncoveredWords,
   splitWords,

@@ -1,6 +1,5 @@
 // Works out what a heading says about the entries under it.
-const { findTerms } = require('../../knowledge');
-const { FOODS } = require('../vocabulary');
+const { FOODS, findTerms } = require('../vocabulary');
 
 /** The section of entries that have no heading above them. */
 const UNTITLED_SECTION = {

@@ -1,5 +1,5 @@
 // Lists the short phrases beside and below a name that may be its producer or its style.
-const { findTerms } = require('../../knowledge');
+const { findTerms } = require('../vocabulary');
 const { classifyDetail } = require('../lines/details');
 const { getLetterCase, isProse } = require('../lines/wording');
 

@@ -1,7 +1,14 @@
 // Collects what the text of one entry says about whether it is a drink.
-const { findTerms } = require('../../knowledge');
 const { findDrinkWords } = require('../headings');
-const { CONNECTORS, EXTRAS, FOODS, listUncoveredWords, splitWords } = require('../vocabulary');
+const {
+  CONNECTORS,
+  DESSERTS_IN_DRINK_NAMES,
+  EXTRAS,
+  FOODS,
+  findTerms,
+  listUncoveredWords,
+  splitWords,
+} = require('../vocabulary');
 
 const ALCOHOLIC_COLLECTIONS = ['Wine', 'Beer', 'Cocktails', 'Whisky', 'Spirits'];
 const MIN_SUFFIX_LENGTH = 5;
@@ -54,12 +61,18 @@ function isDrinkWithAddition(name, [addition], drinkTerms) {
   return drinkTerms.some((term) => CONNECTORS.occursIn(name.slice(term.end, addition.start)));
 }
 
-/** Returns the facts about `entry` that `estimateConfidences` weighs. */
+/** Cocktails and beers are often named after desserts: "Apple Pie". */
+function isFlavorName(food, { collections, isInherited }) {
+  const hasInventedNames = !isInherited && ['Cocktails', 'Beer'].includes(collections.join());
+  return hasInventedNames && DESSERTS_IN_DRINK_NAMES.keys.has(food.key);
+}
+
+/** Returns the facts about `entry` that `addConfidences` weighs. */
 function collectEvidence(entry) {
   const { name, description } = entry;
   const nameTerms = findDrinkTerms(name);
   const detailTerms = findDrinkTerms(description);
-  const foods = findFoods(name, nameTerms);
+  const foods = findFoods(name, nameTerms).filter((food) => !isFlavorName(food, entry.section));
   const extras = EXTRAS.findPhrases(name);
   const isDish = isHeadNoun(name, foods, nameTerms);
   const isWholeName = nameTerms.length > 0 && listUncoveredWords(name, nameTerms).length === 0;

@@ -1,5 +1,5 @@
 // Assigns the texts of an entry to fields: name, producer, style and description, as printed.
-const { findTerms } = require('../../knowledge');
+const { findTerms } = require('../vocabulary');
 const { computeFraction } = require('../../text/statistics');
 const { listDetails } = require('./details');
 

@@ -8,7 +8,7 @@ const { addConfidences } = require('./confidence');
 const { assignFields } = require('./fields');
 
 const MIN_ITEM_CONFIDENCE = 0.5;
-// A menu is refused unless one of its items reaches this.
+
 const MIN_MENU_CONFIDENCE = 0.7;
 
 function truncateText(text) {
@@ -50,11 +50,16 @@ function removeDuplicates(items) {
   return [...itemsByKey.values()];
 }
 
+function provesDrinksMenu({ confidence, section, price }) {
+  return confidence >= MIN_MENU_CONFIDENCE || (section.kind === 'drinks' && price !== null);
+}
+
+/** Returns the items for the drinks among `entries`, or `[]` without clear evidence of one. */
 function buildItems(entries) {
   const drinks = addConfidences(assignFields(entries)).filter(
     (entry) => entry.confidence >= MIN_ITEM_CONFIDENCE,
   );
-  if (!drinks.some((entry) => entry.confidence >= MIN_MENU_CONFIDENCE)) return [];
+  if (!drinks.some(provesDrinksMenu)) return [];
   return removeDuplicates(addCollections(drinks).map(buildItem));
 }
 

@@ -6,6 +6,8 @@ const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
 const CELL_SEPARATOR_PATTERN = /[\t|｜]/;
 const HEADING_MARKUP_PATTERN = /^(?:#{1,6} |[=~—-]{2,20} ?(?=\p{L}))/u;
 const HEADING_FONT_SIZE = 1.5;
+// More rows than this within MAX_MENU_TEXT_LENGTH are too short to be a menu.
+const MAX_ROW_COUNT = 3000;
 
 /** Returns the columns of `text` in the shape that `layOutPage` returns. */
 function layOutText(text) {
@@ -30,7 +32,7 @@ function layOutText(text) {
     });
     gapAbove = 0;
   }
-  return [{ rows, parentRow: null }];
+  return rows.length > MAX_ROW_COUNT ? [] : [{ rows, parentRow: null }];
 }
 
 module.exports = { layOutText };

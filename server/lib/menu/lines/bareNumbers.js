@@ -1,6 +1,6 @@
 // Decides which unmarked numbers are prices or item numbers, and which belong to a name.
 // "Mojito 12" and "Macallan 12" look alike, so the decision rests on the whole menu.
-const { findTerms } = require('../../knowledge');
+const { findTerms } = require('../vocabulary');
 const { computeFraction, computeMedian } = require('../../text/statistics');
 const { parseAmounts } = require('./prices');
 

@@ -1,6 +1,11 @@
 // Tells what a phrase beside a drink's name is: its style, its producer or its origin.
-const { findTerms } = require('../../knowledge');
-const { COMPANIES, CONNECTORS, STYLE_QUALIFIERS, listUncoveredWords } = require('../vocabulary');
+const {
+  COMPANIES,
+  CONNECTORS,
+  STYLE_QUALIFIERS,
+  findTerms,
+  listUncoveredWords,
+} = require('../vocabulary');
 
 const PLACE_KINDS = ['region', 'country'];
 // "Portland, OR"

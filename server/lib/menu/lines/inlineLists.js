@@ -1,5 +1,5 @@
 // Expands a list of brands printed as running text ("Vodka: Absolut, Ketel One, Tito's") into lines.
-const { findTerms } = require('../../knowledge');
+const { findTerms } = require('../vocabulary');
 const { computeFraction } = require('../../text/statistics');
 const { parseHeading } = require('../headings');
 

@@ -1,6 +1,5 @@
 // Splits the text of a line where the name ends and its details begin.
-const { findTerms } = require('../../knowledge');
-const { CONNECTORS, EXTRAS, SERVINGS } = require('../vocabulary');
+const { CONNECTORS, EXTRAS, SERVINGS, findTerms } = require('../vocabulary');
 const { classifyDetail, endsWithPlace } = require('./details');
 const { isQuantityText } = require('./quantities');
 const { getLetterCase, isProse } = require('./wording');

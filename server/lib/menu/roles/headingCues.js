@@ -73,7 +73,7 @@ const HEADING_CUES = {
   isTight: [-2, ({ line, entry, profile }) => entry && isTight(line, profile)],
   precedesDescription: [-1, ({ line, next }) => !isCategory(line) && next?.isProse],
   isAmongCategories: [-4, isAmongCategories],
-  isLast: [-1, ({ previous, next }) => previous && !next],
+  isLast: [-1, ({ next }) => !next],
 
   hasPrice: [-3.5, ({ line }) => hasPrice(line)],
   hasItemFields: [-3, ({ line }) => hasAbv(line) || (line.isTabular && !isCategory(line))],

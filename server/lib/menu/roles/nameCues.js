@@ -27,7 +27,8 @@ const NAME_CUES = {
   isProse: [-2, ({ line }) => line.isProse],
   isPlace: [
     -1.5,
-    ({ line }) => line.detailKind === 'origin' && !hasOwnPrice(line) && !line.isTabular,
+    ({ line, entry }) =>
+      entry && line.detailKind === 'origin' && !hasOwnPrice(line) && !line.isTabular,
   ],
   isParenthesized: [-3, ({ line }) => line.text.startsWith('(') && !line.isTabular],
   continuesPhrase: [-1.5, ({ previous }) => previous?.endsMidPhrase],

@@ -9,13 +9,15 @@ const { HEADING_CUES, NOTE_CUES } = require('./headingCues');
 const { hasAbv, hasPrice } = require('./lineTraits');
 const { BYLINE_CUES, CONTINUATION_CUES, NAME_CUES } = require('./nameCues');
 
+const listCues = (cues) => Object.values(cues).map(([weight, test]) => ({ weight, test }));
+
 const CUES_BY_ROLE = {
-  name: Object.values(NAME_CUES),
-  heading: Object.values(HEADING_CUES),
-  continuation: Object.values(CONTINUATION_CUES),
-  description: Object.values(DESCRIPTION_CUES),
-  byline: Object.values(BYLINE_CUES),
-  note: Object.values(NOTE_CUES),
+  name: listCues(NAME_CUES),
+  heading: listCues(HEADING_CUES),
+  continuation: listCues(CONTINUATION_CUES),
+  description: listCues(DESCRIPTION_CUES),
+  byline: listCues(BYLINE_CUES),
+  note: listCues(NOTE_CUES),
 };
 const OPENING_ROLES = ['name', 'heading', 'byline', 'note'];
 const NEXT_ROLES = {
@@ -28,7 +30,7 @@ const MISSING_PRICE_PENALTY = 1.5;
 
 function scoreRole(role, context) {
   return CUES_BY_ROLE[role].reduce(
-    (sum, [weight, test]) => (test(context) ? sum + weight : sum),
+    (sum, { weight, test }) => (test(context) ? sum + weight : sum),
     0,
   );
 }
@@ -40,7 +42,8 @@ function getClosedScore({ score, entry }) {
 
 function addQuantities(entry, line) {
   return {
-    ...entry,
+    nameLine: entry.nameLine,
+    needsPrice: entry.needsPrice,
     hasPrice: entry.hasPrice || hasPrice(line),
     hasAbv: entry.hasAbv || hasAbv(line),
   };

@@ -1,7 +1,7 @@
 // The input rules of the editors and the importer. Each schema turns typed text into stored
 // values; each error message is a translation key.
 import { MAX_NAME_LENGTH, MAX_RATING, MIN_RATING } from '@aftersip/common/limits';
-import { z } from 'zod';
+import { z } from '@aftersip/common/zod';
 import { CURRENCY_CODES } from '../currencies';
 import { parseAbv, parsePrice } from '../numberInput';
 import { findByName } from './names';

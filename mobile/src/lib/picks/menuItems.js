@@ -1,6 +1,6 @@
 // Converts the API's items and menus into the diary's terms.
 import { MAX_MENU_TEXT_LENGTH } from '@aftersip/common/limits';
-import { z } from 'zod';
+import { z } from '@aftersip/common/zod';
 import { getBuiltInCollectionId } from '../diary/collections';
 
 export const PICK_MODES = ['solid', 'new'];

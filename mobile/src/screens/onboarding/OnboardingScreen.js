@@ -15,6 +15,7 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
+import useHardwareBack from '../../hooks/useHardwareBack';
 import { sizes, spacing } from '../../theme';
 import CurrencyStep from './CurrencyStep';
 import useOnboarding from './useOnboarding';
@@ -28,6 +29,9 @@ export default function OnboardingScreen() {
   const { currency, setCurrency, finishOnboarding } = useOnboarding();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex];
+  const showPreviousStep = () => setStepIndex(stepIndex - 1);
+
+  useHardwareBack(stepIndex > 0, showPreviousStep);
 
   return (
     <Screen>
@@ -37,7 +41,7 @@ export default function OnboardingScreen() {
             isFilled
             icon="chevron-back"
             label={t('common.back')}
-            onPress={() => setStepIndex(stepIndex - 1)}
+            onPress={showPreviousStep}
           />
         )}
         <Stack grows>

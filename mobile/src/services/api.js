@@ -8,7 +8,6 @@ const REQUEST_TIMEOUT_MS = 45_000;
 
 function convertToApiError(error) {
   if (axios.isCancel(error)) return new ApiError('cancelled');
-  if (error.code === 'ECONNABORTED') return new ApiError('timeout', { cause: error });
   if (!error.response) return new ApiError('unreachable', { cause: error });
   const body = error.response.data;
   const code = body?.error?.code ?? 'server_error';
@@ -16,13 +15,29 @@ function convertToApiError(error) {
 }
 
 /** `buildUploadPart(photoUri)` resolves with a stored photo in the form that FormData accepts. */
-export function createApiClient({ baseUrl, getInstallId, buildUploadPart }) {
-  const client = axios.create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS });
-  client.interceptors.response.use(null, (error) => Promise.reject(convertToApiError(error)));
+export function createApiClient({
+  baseUrl,
+  getInstallId,
+  buildUploadPart,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+}) {
+  const client = axios.create({ baseURL: baseUrl });
+
+  async function sendRequest(request) {
+    // axios's `timeout` is the native one, which Android reports as a network error and which iOS
+    // restarts whenever a byte is transferred.
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    const signal = AbortSignal.any([timeoutSignal, request.signal].filter(Boolean));
+    try {
+      return await client.request({ ...request, signal });
+    } catch (error) {
+      throw timeoutSignal.aborted ? new ApiError('timeout') : convertToApiError(error);
+    }
+  }
 
   async function sendAsInstall(request) {
-    const headers = { ...request.headers, 'X-Install-Id': await getInstallId() };
-    const { data } = await client.request({ ...request, headers });
+    const headers = { 'X-Install-Id': await getInstallId() };
+    const { data } = await sendRequest({ ...request, headers });
     // A Wi-Fi sign-in page answers any request with 200.
     if (!data?.allowance) throw new ApiError('unreachable');
     return data;
@@ -33,9 +48,7 @@ export function createApiClient({ baseUrl, getInstallId, buildUploadPart }) {
     data.append('localDate', getLocalDay(new Date()));
     for (const [name, value] of Object.entries(fields)) data.append(name, value);
     if (photoUri) data.append('photo', await buildUploadPart(photoUri));
-    // Without this header axios sends its URL-encoded default, which Android rejects for a form.
-    const headers = { 'Content-Type': 'multipart/form-data' };
-    return sendAsInstall({ method: 'POST', url, data, headers, signal });
+    return sendAsInstall({ method: 'POST', url, data, signal });
   }
 
   return {
@@ -56,7 +69,8 @@ export function createApiClient({ baseUrl, getInstallId, buildUploadPart }) {
 
     /** Sent without the install ID, so that events cannot be linked to an install. */
     async sendEvents({ appVersion, events }) {
-      await client.post('/events', { platform: Platform.OS, appVersion, events });
+      const data = { platform: Platform.OS, appVersion, events };
+      await sendRequest({ method: 'POST', url: '/events', data });
     },
   };
 }

@@ -35,10 +35,11 @@ export function createBilling({ productId, androidPackageName }) {
   async function requestSubscription() {
     const offerToken = findBasePlan(await fetchProduct())?.offerTokenAndroid;
     const subscriptionOffers = offerToken ? [{ sku: productId, offerToken }] : [];
-    await Iap.requestPurchase({
+    const result = await Iap.requestPurchase({
       type: 'subs',
       request: { apple: { sku: productId }, google: { skus: [productId], subscriptionOffers } },
     });
+    return Array.isArray(result) ? result[0] : result;
   }
 
   async function listPurchases() {
@@ -60,10 +61,11 @@ export function createBilling({ productId, androidPackageName }) {
     async purchase() {
       let listeners = [];
       try {
-        // The outcome arrives through the listeners, not as the result of the request.
+        // The outcome arrives through the listeners. The exception is an App Store transaction
+        // that was delivered before: it is not emitted again, only returned by the request.
         const storePurchase = await new Promise((resolve, reject) => {
           listeners = [Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(reject)];
-          requestSubscription().catch(reject);
+          requestSubscription().then((result) => result && resolve(result), reject);
         });
         if (!isPaid(storePurchase)) return { status: 'pending' };
         return { status: 'success', purchase: convertPurchase(storePurchase) };

@@ -2,6 +2,9 @@
 // directory when the app is updated.
 import { Directory, File, Paths } from 'expo-file-system';
 
+// Expo keeps the fonts that it has loaded in the cache directory, under this prefix.
+const ASSET_FILE_PREFIX = 'ExponentAsset-';
+
 const getFile = (path) => new File(Paths.document, path);
 const getDirectory = (path) => new Directory(Paths.document, path);
 
@@ -22,7 +25,11 @@ export const files = {
   moveFile: (sourceUri, path) => new File(sourceUri).move(prepareFile(path), { overwrite: true }),
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   deleteDirectory: async (path) => deleteIfPresent(getDirectory(path)),
-  clearCacheDirectory: async () => Paths.cache.list().forEach(deleteIfPresent),
+
+  async clearCacheDirectory() {
+    const entries = Paths.cache.list().filter(({ name }) => !name.startsWith(ASSET_FILE_PREFIX));
+    entries.forEach(deleteIfPresent);
+  },
 
   async listFiles(path) {
     const directory = getDirectory(path);

@@ -1,5 +1,6 @@
 // Local notifications. `content` is `{ title, body, kind, targetId }`.
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'reminders';
 
@@ -31,6 +32,7 @@ export const reminders = {
 
   /** Creates or renames the Android channel. It does nothing on iOS. */
   async setChannelName(name) {
+    if (Platform.OS !== 'android') return;
     const importance = Notifications.AndroidImportance.DEFAULT;
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
   },

@@ -1,6 +1,6 @@
 // The behaviour that every editor shares: validation, a double-tap guard, a visible save failure,
 // and a question before typed text is discarded.
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -23,7 +23,8 @@ export default function useEditorForm({
   const navigation = useNavigation();
   const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  // The resolver for zod would add a second build of zod to the bundle.
+  const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const isFinishedRef = useRef(false);
 

@@ -1,6 +1,6 @@
 // One tab of the floating tab bar.
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import useServices from '../hooks/useServices';
 import { spacing } from '../theme';
@@ -11,6 +11,9 @@ const TABS = {
   Stats: { icon: 'stats-chart', labelKey: 'tabs.stats' },
   Settings: { icon: 'settings', labelKey: 'tabs.settings' },
 };
+
+// iOS has no trait for a tab, so VoiceOver would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export default function TabBarItem({ route, navigation, isSelected }) {
   const { t } = useTranslation();
@@ -26,7 +29,7 @@ export default function TabBarItem({ route, navigation, isSelected }) {
   }
 
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={selectTab} style={styles.item}>
+    <Touchable role={TAB_ROLE} aria-selected={isSelected} onPress={selectTab} style={styles.item}>
       <Icon name={isSelected ? icon : `${icon}-outline`} size="lg" color={color} />
       <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit isCompact>
         {t(labelKey)}

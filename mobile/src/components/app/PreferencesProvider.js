@@ -9,6 +9,7 @@ import { FormattersContext } from '../../i18n/FormattersContext';
 import { getLanguageDirection, needsSystemFont, resolveLanguage } from '../../i18n/languages';
 import { createFormatters, getRegionTag } from '../../lib/formatters';
 import { ThemeProvider } from '../../theme';
+import useLayoutDirection from './useLayoutDirection';
 
 const STATUS_BAR_STYLES = { system: 'auto', light: 'dark', dark: 'light' };
 
@@ -23,9 +24,9 @@ export default function PreferencesProvider({ preferences, children }) {
   const formatters = useMemo(() => createFormatters(regionTag), [regionTag]);
   const i18n = useMemo(() => createI18n(language, formatters.formatNumber), [language, formatters]);
 
-  useEffect(() => {
-    system.setLayoutDirection(getLanguageDirection(language));
-  }, [language, system]);
+  useLayoutDirection(getLanguageDirection(language), {
+    followsSystem: preferences.language === 'system',
+  });
 
   useEffect(() => {
     system.setColorScheme(preferences.theme);

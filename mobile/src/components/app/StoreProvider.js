@@ -1,4 +1,5 @@
 // Opens the diary behind the splash screen, then provides the store and the stored preferences.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { Provider, useSelector } from 'react-redux';
@@ -17,7 +18,7 @@ function StoredPreferencesProvider({ children }) {
 
 export default function StoreProvider({ children }) {
   const services = useServices();
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Ionicons.font });
   const [attemptCount, setAttemptCount] = useState(1);
   const [loadResult, setLoadResult] = useState(null);
   const isReady = loadResult !== null && (areFontsLoaded || Boolean(fontError));

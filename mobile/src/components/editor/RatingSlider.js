@@ -3,19 +3,29 @@
 import { MAX_RATING, MIN_RATING } from '@aftersip/common/limits';
 import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import useServices from '../../hooks/useServices';
+import { getLanguageDirection, resolveLanguage } from '../../i18n/languages';
 import { sizes, useTheme } from '../../theme';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
+// UIKit lays the slider out by the system's language, whichever language is chosen in the app.
+function getNativeDirection(system) {
+  if (Platform.OS !== 'ios') return 'ltr';
+  return getLanguageDirection(resolveLanguage('system', system.getLocales()));
+}
+
 export default function RatingSlider({ rating, onChange, onStep }) {
   const { t } = useTranslation();
   const { colors, direction } = useTheme();
+  const { system } = useServices();
   const isRated = rating !== null;
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" lacks the trait that lets VoiceOver adjust the value.
+      accessibilityRole="adjustable"
       aria-label={t('fields.rating')}
       aria-valuemin={MIN_RATING}
       aria-valuemax={MAX_RATING}
@@ -29,7 +39,7 @@ export default function RatingSlider({ rating, onChange, onStep }) {
       <View aria-hidden style={styles.leftToRight}>
         <Slider
           tapToSeek
-          inverted={direction === 'rtl'}
+          inverted={direction !== getNativeDirection(system)}
           step={1}
           minimumValue={MIN_RATING}
           maximumValue={MAX_RATING}
@@ -49,7 +59,7 @@ export default function RatingSlider({ rating, onChange, onStep }) {
 }
 
 const styles = StyleSheet.create({
-  // `inverted` mirrors the slider, so the platform must not mirror it a second time.
+  // `inverted` mirrors the slider, so the layout must not mirror it a second time.
   leftToRight: { direction: 'ltr' },
   slider: { height: sizes.touchTarget },
 });

@@ -1,6 +1,6 @@
 // The form's `tastedAt`, edited with the platform's date and time pickers.
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
@@ -19,6 +19,7 @@ export default function TastedAtField({ control }) {
   const { formatDate, formatTime } = useFormatters();
   const { scheme } = useTheme();
   const { field, fieldState } = useController({ control, name: 'tastedAt' });
+  const { value: tastedAt, onChange } = field;
   const [pickerMode, setPickerMode] = useState(null);
 
   function togglePicker(mode) {
@@ -26,10 +27,15 @@ export default function TastedAtField({ control }) {
     setPickerMode(mode === pickerMode ? null : mode);
   }
 
-  function handleValueChange(_event, date) {
-    if (IS_DIALOG) setPickerMode(null);
-    field.onChange(replaceWallClockTime(field.value, date));
-  }
+  // Android resets its open dialog to `value` whenever either callback changes.
+  const closePicker = useCallback(() => setPickerMode(null), []);
+  const handleValueChange = useCallback(
+    (_event, date) => {
+      if (IS_DIALOG) closePicker();
+      onChange(replaceWallClockTime(tastedAt, date));
+    },
+    [closePicker, onChange, tastedAt],
+  );
 
   return (
     <FormField label={t('fields.tastedAt')} error={fieldState.error}>
@@ -37,14 +43,14 @@ export default function TastedAtField({ control }) {
         <Button
           variant="secondary"
           icon="calendar-outline"
-          label={formatDate(field.value)}
+          label={formatDate(tastedAt)}
           aria-expanded={pickerMode === 'date'}
           onPress={() => togglePicker('date')}
         />
         <Button
           variant="secondary"
           icon="time-outline"
-          label={formatTime(field.value)}
+          label={formatTime(tastedAt)}
           aria-expanded={pickerMode === 'time'}
           onPress={() => togglePicker('time')}
         />
@@ -54,9 +60,9 @@ export default function TastedAtField({ control }) {
           mode={pickerMode}
           display={IS_DIALOG ? 'default' : 'spinner'}
           themeVariant={scheme}
-          value={parseISO(getWallClockText(field.value))}
+          value={parseISO(getWallClockText(tastedAt))}
           onValueChange={handleValueChange}
-          onDismiss={() => setPickerMode(null)}
+          onDismiss={closePicker}
         />
       )}
     </FormField>

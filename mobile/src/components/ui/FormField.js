@@ -1,7 +1,6 @@
 // The frame of every form control: its label above, its validation error below.
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { describeValidationError } from '../../i18n/wording';
 import Caption from './Caption';
 import Stack from './Stack';
@@ -11,10 +10,7 @@ import Text from './Text';
 export default function FormField({ label, error, children }) {
   const { t } = useTranslation();
   const errorText = error ? describeValidationError(error.message, t) : null;
-
-  useEffect(() => {
-    if (errorText) AccessibilityInfo.announceForAccessibility(errorText);
-  }, [errorText]);
+  useAnnouncement(errorText);
 
   return (
     <Stack gap="sm">

@@ -1,6 +1,5 @@
 // A message that stays on screen until its cause is gone. `children` are its buttons.
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import Icon from './Icon';
 import Stack from './Stack';
@@ -15,10 +14,7 @@ export default function Notice({
 }) {
   const styles = useStyles();
   const color = isError ? 'error' : 'amberInk';
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Stack role="alert" gap="sm" style={[styles.notice, isError && styles.error]}>

@@ -1,4 +1,6 @@
 // The Expo configuration that the release app and the development app share.
+const blockedPermissions = require('./config/blockedPermissions');
+const privacyManifest = require('./config/privacyManifest');
 const { version } = require('./package.json');
 const languageNames = require('./src/i18n/languageNames.json');
 
@@ -29,11 +31,17 @@ module.exports = {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // A debug build loads its bundle from the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: privacyManifest,
   },
   android: {
     package: APP_ID,
     versionCode: 1,
+    blockedPermissions,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -41,12 +49,17 @@ module.exports = {
     },
   },
   plugins: [
+    // Plugins change the native projects from last to first, so these see the others' results.
+    '@aftersip/mobile/config/withAndroidBackup',
+    '@aftersip/mobile/config/withLegacyStoragePermission',
+    '@aftersip/mobile/config/withoutPushEntitlement',
     [
       'expo-camera',
       {
         cameraPermission: englishTexts.camera,
         microphonePermission: false,
         recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
       },
     ],
     [

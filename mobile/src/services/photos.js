@@ -17,7 +17,10 @@ export function createPhotoStore({ files, images, generateId }) {
     resolvePhotoUri: (photoUri) => files.resolveUri(photoUri),
     resolveThumbnailUri: (photoUri) => files.resolveUri(getThumbnailPath(photoUri)),
     listPhotos: () => files.listFiles(PHOTO_DIRECTORY),
-    readPhoto: (photoUri) => files.readBytes(photoUri),
+
+    // Android's cloud backup restores only the thumbnail.
+    readPhoto: (photoUri) =>
+      files.readBytes(photoUri).catch(() => files.readBytes(getThumbnailPath(photoUri))),
 
     /** Stores a capture or a gallery image, and returns its `photoUri`. */
     async importPhoto(sourceUri) {

@@ -13,6 +13,8 @@ const WORD_PATTERN = new RegExp(
   'gu',
 );
 const MAX_PHRASE_WORDS = 6;
+const MIN_STEM_LENGTH = 4;
+const MIN_SUFFIX_LENGTH = 5;
 
 /** Returns the words of `text` as `{ key, start, end }`. Digits and punctuation are skipped. */
 const splitWords = memoizeByText((text) =>
@@ -54,8 +56,19 @@ function createVocabulary(phraseKeys) {
     return phrases;
   }
 
+  /** Returns the words of `text` that end with a phrase, as "Käsekuchen" ends with "Kuchen". */
+  function findCompounds(text) {
+    return splitWords(text).filter(({ key }) => {
+      for (let start = MIN_STEM_LENGTH; start <= key.length - MIN_SUFFIX_LENGTH; start += 1) {
+        if (keys.has(key.slice(start))) return true;
+      }
+      return false;
+    });
+  }
+
   return {
     keys,
+    findCompounds,
     findPhrases,
     hasPhrase: (phrase) => keys.has(buildNameKey(phrase)),
     occursIn: (text) => findPhrases(text).length > 0,
@@ -75,6 +88,7 @@ module.exports = {
   SIZE_SUFFIXES: createVocabulary(listPhraseKeys(wordLists.sizeSuffixes)),
   STYLE_QUALIFIERS: createVocabulary(listPhraseKeys(wordLists.styleQualifiers)),
   TASTING_WORDS: createVocabulary(listPhraseKeys(wordLists.tastingWords)),
+  VARIANTS: createVocabulary(listPhraseKeys(wordLists.variants)),
   createVocabulary,
   findTerms,
   listPhraseKeys,

@@ -1,5 +1,5 @@
 // Groups lines into entries: a name with its details and price, in the section of its heading.
-const { UNTITLED_SECTION, openSection } = require('./sections');
+const { UNTITLED_SECTION, openSection, openTableSection } = require('./sections');
 const { parseTableHeader } = require('./tableHeaders');
 
 const ROOT_SCOPE = { section: UNTITLED_SECTION, tableFields: null };
@@ -45,7 +45,7 @@ function buildEntries(columns) {
       const tableFields = parseTableHeader(firstLine);
       const entry = buildEntry(group);
       if (tableFields) {
-        scope = { ...scope, tableFields };
+        scope = { tableFields, section: openTableSection(firstLine, scope.section) };
       } else if (firstLine.role === 'heading') {
         scope = { ...scope, section: openSection(firstLine, scope.section) };
       } else if (entry) {

@@ -1,4 +1,5 @@
 // Works out what a heading says about the entries under it.
+const { findDrinkWords } = require('../headings');
 const { FOODS, findTerms } = require('../vocabulary');
 
 /** The section of entries that have no heading above them. */
@@ -35,4 +36,11 @@ function openSection(line, outerSection) {
   return { ...section, kind: 'drinks', collections: outerSection.collections, isInherited: true };
 }
 
-module.exports = { UNTITLED_SECTION, openSection };
+/** Returns the section of the table under `headerLine`. A column "Beer" stands in for a heading. */
+function openTableSection(headerLine, outerSection) {
+  const [drinkWord] = findDrinkWords(headerLine.text);
+  if (!drinkWord || outerSection.kind === 'drinks') return outerSection;
+  return { ...UNTITLED_SECTION, kind: 'drinks', collections: drinkWord.collections };
+}
+
+module.exports = { UNTITLED_SECTION, openSection, openTableSection };

@@ -13,6 +13,10 @@ function isWhiskyRegion(text) {
   return term?.collection === 'Whisky' && otherTerms.length === 0;
 }
 
+function isWineStyle({ name, detailKind }) {
+  return ['style', 'origin'].includes(detailKind) && findTerms(name)[0]?.collection === 'Wine';
+}
+
 function classifyTableCell(text) {
   const kind = classifyDetail(text);
   if (kind) return kind === 'origin' && isWhiskyRegion(text) ? 'style' : kind;
@@ -40,8 +44,8 @@ function listDetails({ nameLine, details, descriptionLines, abv }) {
     .slice(0, MAX_DETAIL_LINES)
     .filter((line, index, lines) => !line.isProse && !lines[index - 1]?.isProse)
     .flatMap((line) => classifyLine([line.name, ...line.details]))
-    // Under a beer an unknown proper noun is its brewery. Elsewhere it may be a tasting note.
-    .filter(({ kind }) => kind !== 'properNoun' || abv !== null);
+    // Under a beer or a bare grape a proper noun is the producer. Elsewhere it may be a tasting note.
+    .filter(({ kind }) => kind !== 'properNoun' || abv !== null || isWineStyle(nameLine));
   return [...detailsBeside, ...detailsBelow];
 }
 

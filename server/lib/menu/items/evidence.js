@@ -1,5 +1,6 @@
 // Collects what the text of one entry says about whether it is a drink.
 const { findDrinkWords } = require('../headings');
+const { isCompany } = require('../lines/details');
 const {
   CONNECTORS,
   DESSERTS_IN_DRINK_NAMES,
@@ -7,12 +8,9 @@ const {
   FOODS,
   findTerms,
   listUncoveredWords,
-  splitWords,
 } = require('../vocabulary');
 
 const ALCOHOLIC_COLLECTIONS = ['Wine', 'Beer', 'Cocktails', 'Whisky', 'Spirits'];
-const MIN_SUFFIX_LENGTH = 5;
-const MIN_STEM_LENGTH = 4;
 
 function findDrinkTerms(text) {
   const nouns = findDrinkWords(text).map(({ collections, start, end }) => ({
@@ -24,18 +22,9 @@ function findDrinkTerms(text) {
   return [...findTerms(text).filter((term) => term.collection), ...nouns];
 }
 
-/** Returns whether `key` ends with a food, as the compound "kaesekuchen" does. */
-function endsWithFood(key) {
-  for (let start = MIN_STEM_LENGTH; start <= key.length - MIN_SUFFIX_LENGTH; start += 1) {
-    if (FOODS.keys.has(key.slice(start))) return true;
-  }
-  return false;
-}
-
 /** Returns the food words of `text` that are not part of one of `drinkTerms`. */
 function findFoods(text, drinkTerms) {
-  const compounds = splitWords(text).filter((word) => endsWithFood(word.key));
-  return [...FOODS.findPhrases(text), ...compounds].filter(
+  return [...FOODS.findPhrases(text), ...FOODS.findCompounds(text)].filter(
     (food) =>
       !drinkTerms.some(
         (term) =>
@@ -95,6 +84,7 @@ function collectEvidence(entry) {
       detailFoodCount === 0 &&
       detailTerms.some((term) => ALCOHOLIC_COLLECTIONS.includes(term.collection)),
     describesFood: detailFoodCount > certainDetailTerms.length,
+    hasCompany: entry.producer !== null && isCompany(entry.producer),
     hasAbv: entry.abv !== null,
     hasVolume: entry.hasVolume,
     hasPrintedStyle: entry.style !== null,

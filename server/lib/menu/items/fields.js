@@ -61,9 +61,9 @@ function isProducerFirstMenu(detailsByEntry) {
   return computeFraction(pairs, startsWithProducer) >= MIN_PRODUCER_FIRST_FRACTION;
 }
 
-function buildDescription({ details, descriptionLines }, name) {
+function buildDescription({ name: firstText, details, descriptionLines }, name) {
   const lineTexts = descriptionLines.slice(0, MAX_DESCRIPTION_LINES).map((line) => line.text);
-  return [...details.filter((text) => text !== name), lineTexts.join(' ')]
+  return [...[firstText, ...details].filter((text) => text !== name), lineTexts.join(' ')]
     .filter(Boolean)
     .join(', ');
 }

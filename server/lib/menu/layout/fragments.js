@@ -53,6 +53,7 @@ function describeFragment(box) {
   return {
     ...box,
     centerY: getCenterY(box),
+    words: texts[0] ?? '',
     hasWords: texts.length > 0,
     hasPrice: prices.length > 0,
     hasAbv: abv !== null,

@@ -4,6 +4,8 @@ const { createSkyline } = require('./skyline');
 // Fractions of a box's height.
 const BAND_RADIUS = 0.35;
 const SAME_ROW_TOLERANCE = 0.5;
+// A price that is centred beside a name and its description belongs to the name.
+const UPWARD_BIAS = 0.15;
 
 function createSkylineFor(boxes, startKey, endKey) {
   const min = boxes.reduce((value, box) => Math.min(value, box[startKey]), Infinity);
@@ -20,6 +22,11 @@ function isSameRow(a, b) {
   return Math.abs(a.centerY - b.centerY) < SAME_ROW_TOLERANCE * Math.max(a.height, b.height);
 }
 
+/** Returns the space between the boxes `a` and `b` in text heights. It is negative if they overlap. */
+function getHorizontalGap(a, b) {
+  return Math.max(a.left - b.right, b.left - a.right) / Math.max(a.height, b.height);
+}
+
 /** Returns a Map from each of `boxes`, left to right, to the box on its left or undefined. */
 function findLeftNeighbors(boxes) {
   const skyline = createSkylineFor(boxes, 'top', 'bottom');
@@ -33,7 +40,10 @@ function findLeftNeighbors(boxes) {
     const sameColumn = candidates.filter((other) => other.right >= nearest.left);
     neighbors.set(
       box,
-      findBest(sameColumn, (other) => -Math.abs(other.centerY - box.centerY)),
+      findBest(
+        sameColumn,
+        (other) => -Math.abs(other.centerY - box.centerY + UPWARD_BIAS * box.height),
+      ),
     );
     skyline.addItem(box, ...band);
   }
@@ -62,4 +72,4 @@ function findUpperNeighbors(boxes) {
   return neighbors;
 }
 
-module.exports = { findBest, findLeftNeighbors, findUpperNeighbors, isSameRow };
+module.exports = { findBest, findLeftNeighbors, findUpperNeighbors, getHorizontalGap, isSameRow };

@@ -29,6 +29,8 @@ function layOutText(text) {
 
       confidence: 1,
       isPhotographed: false,
+      hasListMarker: false,
+      mayBeWrapped: false,
     });
     gapAbove = 0;
   }

@@ -5,46 +5,51 @@ const { buildFragments } = require('./fragments');
 const { buildRows } = require('./rows');
 const { mergeTableColumns } = require('./tables');
 
-const MARGIN_SAMPLE_RADIUS = 5;
-// The share of a row that its price and the space before the price may take.
-const MAX_PRICE_WIDTH_IN_LINES = 3.5;
+// A column's width is measured on nearby rows, ignoring the widest, which may span columns.
+const WIDTH_SAMPLE_RADIUS = 5;
+const WIDTH_QUANTILE = 0.8;
+// In lines of text.
+const PRICE_WIDTH = 3.5;
+const GAP_ABOVE_FIRST_ROW = 1;
 
 /** Returns whether the first word of `rows[index]` would not have fitted on the row above. */
 function mayBeWrapped(rows, index) {
-  const [upper, row] = rows.slice(index - 1, index + 1);
+  const [upper, row] = [rows[index - 1], rows[index]];
+  if (!upper) return false;
   const nearbyRows = rows.slice(
-    Math.max(0, index - MARGIN_SAMPLE_RADIUS),
-    index + MARGIN_SAMPLE_RADIUS,
+    Math.max(0, index - WIDTH_SAMPLE_RADIUS),
+    index + WIDTH_SAMPLE_RADIUS,
   );
   const columnWidth = computeQuantile(
     nearbyRows.map(({ left, right }) => right - left),
-    0.8,
+    WIDTH_QUANTILE,
   );
-  const firstWordFraction = (row.text.split(' ')[0].length + 1) / row.text.length;
-  const firstWordWidth = firstWordFraction * (row.textRight - row.left);
-  const priceWidth =
-    upper.right > upper.textRight || row.right > row.textRight
-      ? MAX_PRICE_WIDTH_IN_LINES * row.fontSize
-      : 0;
-  return upper.textRight - upper.left + firstWordWidth + priceWidth > columnWidth;
+  const characterWidth = (row.textRight - row.left) / row.text.length;
+  const firstWordWidth = (row.text.split(' ')[0].length + 1) * characterWidth;
+  const hasPriceColumn = [upper, row].some(({ right, textRight }) => right > textRight);
+  const textWidth = columnWidth - (hasPriceColumn ? PRICE_WIDTH * row.fontSize : 0);
+  return upper.textRight - upper.left + firstWordWidth > textWidth;
+}
+
+function measureGap(upper, row) {
+  return row.centerY - upper.centerY - (row.fontSize + upper.fontSize) / 2;
 }
 
 /**
- * Returns `[{ rows, parentRow }]`. A row has `cells`, `fontSize`, `confidence`, `isPhotographed`, and
- * `gapAbove` and `indent` in lines of text. `parentRow` is the row above the column, or null.
+ * Returns `[{ rows, parentRow }]`, where `parentRow` is the row above the column, or null. A row has
+ * `cells`, `fontSize`, `gapAbove` (in lines of text), `confidence`, `isPhotographed`,
+ * `hasListMarker` and `mayBeWrapped`.
  */
 function layOutPage(page) {
-  const rows = mergeTableColumns(buildRows(buildFragments(page)));
-  const lineHeight = computeMedian(rows.map((row) => row.fontSize));
-  const columns = buildColumns(rows);
-  for (const column of columns) {
-    column.rows.forEach((row, index) => {
-      const upper = column.rows[index - 1] ?? column.parentRow ?? row;
-      const gap = row.centerY - upper.centerY - (row.fontSize + upper.fontSize) / 2;
-      row.gapAbove = upper === row ? 1 : gap / lineHeight;
-
+  const pageRows = mergeTableColumns(buildRows(buildFragments(page)));
+  const lineHeight = computeMedian(pageRows.map((row) => row.fontSize));
+  const columns = buildColumns(pageRows);
+  for (const { rows, parentRow } of columns) {
+    rows.forEach((row, index) => {
+      const upper = rows[index - 1] ?? parentRow;
+      row.gapAbove = upper ? measureGap(upper, row) / lineHeight : GAP_ABOVE_FIRST_ROW;
+      row.mayBeWrapped = mayBeWrapped(rows, index);
       row.isPhotographed = true;
-      row.mayBeWrapped = index > 0 && mayBeWrapped(column.rows, index);
     });
   }
   return columns;

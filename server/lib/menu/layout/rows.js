@@ -1,123 +1,111 @@
 // Joins fragments into rows: the words of one line, with the numbers printed beside them.
-const { findLeftNeighbors, findUpperNeighbors, isSameRow } = require('./neighbors');
+const { WIDE_SPACE } = require('../lines/cleanText');
+const { findLeadingNumbers, isItemNumber } = require('./leadingNumbers');
+const {
+  findLeftNeighbors,
+  findUpperNeighbors,
+  getHorizontalGap,
+  isSameRow,
+} = require('./neighbors');
 
-// Distances, in text heights.
+// In text heights.
 const MAX_WORD_GAP = 1.2;
 const MAX_DETAIL_GAP = 2;
-const MAX_LEADING_NUMBER_GAP = 4;
 const MAX_ALIGNMENT_OFFSET = 0.5;
 const MAX_LINE_PITCH = 3;
 
 const MAX_SAME_FONT_RATIO = 1.25;
-const MIN_LEADING_NUMBER_COUNT = 3;
-const ITEM_NUMBER_PATTERN = /^#?\d{1,4}[.)]?$/;
 
-const getGap = (left, right) => (right.left - left.right) / Math.max(left.height, right.height);
-const getPitch = (upper, lower) =>
-  (lower.centerY - upper.centerY) / Math.max(upper.height, lower.height);
-const isItemNumber = (fragment) => ITEM_NUMBER_PATTERN.test(fragment.text);
+function isNextLine(upper, lower) {
+  return lower.centerY - upper.centerY < MAX_LINE_PITCH * Math.max(upper.height, lower.height);
+}
 
 /** Returns the fragments whose left edge lines up with that of the line above or below. */
 function findColumnStarts(upperNeighbors) {
   const alignedPairs = [...upperNeighbors].filter(
     ([lower, upper]) =>
       upper &&
-      getPitch(upper, lower) < MAX_LINE_PITCH &&
+      isNextLine(upper, lower) &&
       Math.abs(upper.left - lower.left) < MAX_ALIGNMENT_OFFSET * lower.height,
   );
   return new Set(alignedPairs.flat());
 }
 
-/** Returns the numbers that belong to the text on their right, as item numbers or prices. */
-function findLeadingNumbers(leftNeighbors, upperNeighbors) {
-  const endsOtherColumn = (number, text) =>
-    upperNeighbors.get(number)?.right < text.left + text.height &&
-    upperNeighbors.get(number).left < number.left - 2 * text.height;
-  const pairs = [...leftNeighbors].filter(
-    ([text, number]) =>
-      text.hasWords &&
-      number?.hasPrice &&
-      !number.hasWords &&
-      isSameRow(number, text) &&
-      !endsOtherColumn(number, text) &&
-      getGap(number, text) < MAX_LEADING_NUMBER_GAP,
-  );
-  // Between two columns a number could belong to either, so the first column sets the convention.
-  const marginNumbers = pairs
-    .map(([, number]) => number)
-    .filter((number) => !leftNeighbors.get(number));
-  const itemNumberCount = marginNumbers.filter(isItemNumber).length;
-  const followsConvention = (number) =>
-    (isItemNumber(number) ? itemNumberCount : marginNumbers.length - itemNumberCount) >=
-    MIN_LEADING_NUMBER_COUNT;
-
-  const leadingPairs = pairs.filter(([text, number]) => {
-    const previous = leftNeighbors.get(number);
-    return (
-      !previous || (followsConvention(number) && getGap(number, text) < getGap(previous, number))
-    );
-  });
-  return new Set(leadingPairs.map(([, number]) => number));
-}
-
-function createRow(fragment) {
-  return { ...fragment, cells: [fragment.text], textRight: fragment.right, hasListMarker: false };
-}
-
-/** Adds `box`, a fragment or a row, to `row`: to its last cell, or as new cells if `separator` is null. */
-function appendToRow(row, box, separator = null) {
-  if (separator === null) row.cells.push(...(box.cells ?? [box.text]));
-  else row.cells.push(row.cells.pop() + separator + box.text);
+function extendRow(row, box) {
+  row.left = Math.min(row.left, box.left);
   row.right = Math.max(row.right, box.right);
   row.hasPrice ||= box.hasPrice;
   row.hasAbv ||= box.hasAbv;
 }
 
-function createRowAfterNumber(number, fragment) {
-  const row = { ...createRow(fragment), left: number.left, hasListMarker: true };
-  if (!isItemNumber(number)) appendToRow(row, number, '  ');
-  return row;
+/** Adds the cells of `otherRow` to `row`. */
+function appendCells(row, otherRow) {
+  row.cells.push(...otherRow.cells);
+  extendRow(row, otherRow);
 }
 
-/** Returns rows: fragments with `cells`, the texts of the row from left to right. */
-function buildRows(fragments) {
-  const leftNeighbors = findLeftNeighbors(fragments);
-  const upperNeighbors = findUpperNeighbors(fragments);
-  const columnStarts = findColumnStarts(upperNeighbors);
-  const leadingNumbers = findLeadingNumbers(leftNeighbors, upperNeighbors);
+function appendFragment(row, fragment, separator) {
+  row.cells.push(row.cells.pop() + separator + fragment.text);
+  extendRow(row, fragment);
+}
 
-  function continuesRow(fragment, previous, row) {
-    if (fragment.hasWords) {
-      const isNear = isSameRow(previous, fragment) && getGap(previous, fragment) < MAX_DETAIL_GAP;
-      return isNear && row.hasWords && !row.hasPrice && !columnStarts.has(fragment);
-    }
-    // A price directly under the text of its own column does not belong to the column on its left.
-    const upper = upperNeighbors.get(fragment);
-    return !(
-      upper?.left > previous.right &&
-      (columnStarts.has(upper) || Math.abs(upper.right - fragment.right) > fragment.height) &&
-      getPitch(upper, fragment) < MAX_LINE_PITCH &&
-      getGap(previous, fragment) > MAX_WORD_GAP
-    );
-  }
-
-  const rowsByFragment = new Map();
-  for (const [fragment, previous] of leftNeighbors) {
-    if (leadingNumbers.has(fragment)) continue;
-    let row = rowsByFragment.get(previous);
-    if (leadingNumbers.has(previous)) row = createRowAfterNumber(previous, fragment);
-    else if (row && continuesRow(fragment, previous, row))
-      appendToRow(row, fragment, getSeparator(previous, fragment));
-    else row = createRow(fragment);
-    rowsByFragment.set(fragment, row);
-  }
-  return [...new Set(rowsByFragment.values())];
+function createRow(fragment, leadingNumber) {
+  const row = {
+    ...fragment,
+    cells: [fragment.text],
+    textRight: fragment.right,
+    hasListMarker: Boolean(leadingNumber),
+  };
+  if (leadingNumber && !isItemNumber(leadingNumber)) appendFragment(row, leadingNumber, WIDE_SPACE);
+  return row;
 }
 
 function getSeparator(previous, fragment) {
   const isSameFont = previous.fontSize < MAX_SAME_FONT_RATIO * fragment.fontSize;
-  const isNextWord = fragment.hasWords && isSameFont && getGap(previous, fragment) < MAX_WORD_GAP;
-  return isNextWord ? ' ' : '  ';
+  const isNextWord =
+    fragment.hasWords && isSameFont && getHorizontalGap(previous, fragment) < MAX_WORD_GAP;
+  return isNextWord ? ' ' : WIDE_SPACE;
 }
 
-module.exports = { appendToRow, buildRows };
+/** Returns rows: fragments with `cells`, whose only cell so far is the text of the whole row. */
+function buildRows(fragments) {
+  const leftNeighbors = findLeftNeighbors(fragments);
+  const upperNeighbors = findUpperNeighbors(fragments);
+  const columnStarts = findColumnStarts(upperNeighbors);
+  const textsByLeadingNumber = findLeadingNumbers(leftNeighbors, upperNeighbors);
+
+  function continuesText(text, previous, row) {
+    const isNear = isSameRow(previous, text) && getHorizontalGap(previous, text) < MAX_DETAIL_GAP;
+    return isNear && row.hasWords && !row.hasPrice && !columnStarts.has(text);
+  }
+
+  // A number joins the row on its left at any distance, unless it sits under text of its own column.
+  function isUnderOwnText(number, previous) {
+    const upper = upperNeighbors.get(number);
+    if (!upper || upper.left <= previous.right || !isNextLine(upper, number)) return false;
+    const isRightAlignedNote =
+      !columnStarts.has(upper) && Math.abs(upper.right - number.right) <= number.height;
+    return !isRightAlignedNote && getHorizontalGap(previous, number) > MAX_WORD_GAP;
+  }
+
+  const rowsByFragment = new Map();
+  for (const [fragment, previous] of leftNeighbors) {
+    if (textsByLeadingNumber.has(fragment)) continue;
+    const row = rowsByFragment.get(previous);
+    const continuesRow =
+      row &&
+      (fragment.hasWords
+        ? continuesText(fragment, previous, row)
+        : !isUnderOwnText(fragment, previous));
+    if (continuesRow) {
+      appendFragment(row, fragment, getSeparator(previous, fragment));
+      rowsByFragment.set(fragment, row);
+    } else {
+      const leadingNumber = textsByLeadingNumber.get(previous) === fragment ? previous : null;
+      rowsByFragment.set(fragment, createRow(fragment, leadingNumber));
+    }
+  }
+  return [...new Set(rowsByFragment.values())];
+}
+
+module.exports = { appendCells, buildRows };

@@ -1,39 +1,51 @@
 // Tells the columns of a table (name, brewery, style) from separate lists printed side by side.
 const { computeFraction } = require('../../text/statistics');
+const { parseHeading } = require('../headings');
 const { classifyDetail } = require('../lines/details');
-const { extractQuantities } = require('../lines/quantities');
 const { isProse } = require('../lines/wording');
+const { findTerms, listUncoveredWords } = require('../vocabulary');
 const { findLeftNeighbors, findUpperNeighbors, isSameRow } = require('./neighbors');
-const { appendToRow } = require('./rows');
+const { appendCells } = require('./rows');
 
 const MIN_TABLE_ROW_COUNT = 3;
 const MIN_PAIRED_FRACTION = 0.7;
+const MAX_DRINK_NAME_FRACTION = 0.35;
 // How much more often a trait must occur in the right column than in the left one.
 const MIN_QUANTITY_CONTRAST = 0.6;
 const MIN_WORDING_CONTRAST = 0.4;
+// A beer style or a grape may describe a drink. "Latte", "Negroni" or "Absolut" is the drink.
+const DRINK_NAME_COLLECTIONS = {
+  style: ['Coffee', 'Tea', 'Cocktails', 'Other'],
+  producer: ['Whisky', 'Spirits', 'Other'],
+};
 
 function isAligned(upper, lower) {
   const leftOffset = upper.left - lower.left;
   const centerOffset = (leftOffset + upper.textRight - lower.textRight) / 2;
-  return [leftOffset, centerOffset, upper.right - lower.right].some(
-    (offset) => Math.abs(offset) < lower.height,
-  );
+  const rightOffset = upper.right - lower.right;
+  return [leftOffset, centerOffset, rightOffset].some((offset) => Math.abs(offset) < lower.height);
 }
 
-/** Returns the runs of rows that are aligned one under another, from left to right. */
-function findStacks(rows) {
+/** Returns a Map from each row with words to its stack: the rows aligned above and below it. */
+function findStacks(upperNeighbors) {
   const stacksByRow = new Map();
-  for (const [row, upper] of findUpperNeighbors(rows)) {
+  for (const [row, upper] of upperNeighbors) {
+    if (!row.hasWords) continue;
     const stack = upper && isAligned(upper, row) ? stacksByRow.get(upper) : [];
     stack.push(row);
     stacksByRow.set(row, stack);
   }
-  return [...new Set(stacksByRow.values())].sort((a, b) => a[0].left - b[0].left);
+  return stacksByRow;
 }
 
-function isDetail(row) {
-  const [text = ''] = extractQuantities(row.text).texts;
-  return classifyDetail(text) !== null || isProse(text);
+const isCategory = ({ words }) => parseHeading(words)?.certainty === 'category';
+const isDetail = ({ words }) => classifyDetail(words) !== null || isProse(words);
+
+function isDrinkName({ words }) {
+  const terms = findTerms(words).filter((term) =>
+    DRINK_NAME_COLLECTIONS[term.kind]?.includes(term.collection),
+  );
+  return terms.length === 1 && listUncoveredWords(words, terms).length <= 1 && !isProse(words);
 }
 
 /** Returns whether the right rows of `pairs` describe the left ones. */
@@ -41,6 +53,8 @@ function isDetailColumn(pairs) {
   const computeContrast = (hasTrait) =>
     computeFraction(pairs, ({ right }) => hasTrait(right)) -
     computeFraction(pairs, ({ left }) => hasTrait(left));
+  const isSeparateList = ({ left, right }) => isDrinkName(right) || isCategory(left);
+  if (computeFraction(pairs, isSeparateList) > MAX_DRINK_NAME_FRACTION) return false;
   return (
     computeContrast((row) => row.hasPrice) >= MIN_QUANTITY_CONTRAST ||
     computeContrast((row) => row.hasAbv) >= MIN_QUANTITY_CONTRAST ||
@@ -49,27 +63,33 @@ function isDetailColumn(pairs) {
 }
 
 function mergeDetailColumns(rows) {
-  const textRows = rows.filter((row) => row.hasWords);
-  const leftNeighbors = findLeftNeighbors(textRows);
-  const ownersByRow = new Map();
+  const leftNeighbors = findLeftNeighbors(rows.filter((row) => row.hasWords));
+  const upperNeighbors = findUpperNeighbors(rows);
+  const stacksByRow = findStacks(upperNeighbors);
+  const priceRows = rows.filter((row) => row.hasPrice && !row.hasWords);
+  const rowsPricedBelow = new Set(priceRows.map((row) => upperNeighbors.get(row)));
+  const isPriced = (row) => row.hasPrice || rowsPricedBelow.has(row);
+  const firstCellsByRow = new Map();
 
-  for (const stack of findStacks(textRows)) {
-    const pairs = stack
-      .map((right) => {
-        const neighbor = leftNeighbors.get(right);
-        return { left: ownersByRow.get(neighbor) ?? neighbor, right };
-      })
-      .filter(
-        ({ left, right }) => left && isSameRow(left, right) && !(left.hasPrice && right.hasPrice),
-      );
-    const minPairCount = Math.max(MIN_TABLE_ROW_COUNT, MIN_PAIRED_FRACTION * stack.length);
-    if (pairs.length < minPairCount || !isDetailColumn(pairs)) continue;
+  function findPair(right) {
+    const neighbor = leftNeighbors.get(right);
+    const left = firstCellsByRow.get(neighbor) ?? neighbor;
+    const isPair = left && isSameRow(left, right) && !(isPriced(left) && isPriced(right));
+    return isPair ? [{ left, right }] : [];
+  }
+
+  for (const stack of [...new Set(stacksByRow.values())].sort((a, b) => a[0].left - b[0].left)) {
+    const pairs = stack.flatMap(findPair);
+    if (pairs.length < MIN_TABLE_ROW_COUNT) continue;
+    // Cells that wrap make one of the two stacks longer than the table.
+    const rowCount = Math.min(stack.length, stacksByRow.get(pairs[1].left).length);
+    if (pairs.length < MIN_PAIRED_FRACTION * rowCount || !isDetailColumn(pairs)) continue;
     for (const { left, right } of pairs) {
-      appendToRow(left, right);
-      ownersByRow.set(right, left);
+      appendCells(left, right);
+      firstCellsByRow.set(right, left);
     }
   }
-  return rows.filter((row) => !ownersByRow.has(row));
+  return rows.filter((row) => !firstCellsByRow.has(row));
 }
 
 /** Returns `rows` with the detail columns of each table appended to its first column as cells. */

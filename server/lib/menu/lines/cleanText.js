@@ -45,4 +45,4 @@ function removeListMarker(text) {
   return text.replace(BULLET_PATTERN, '').replace(ITEM_NUMBER_PATTERN, '');
 }
 
-module.exports = { normalizeText, removeListMarker };
+module.exports = { WIDE_SPACE, normalizeText, removeListMarker };

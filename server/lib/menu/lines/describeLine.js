@@ -1,7 +1,7 @@
 // Splits a line into a name and details, and records what its wording suggests.
 const { isSubheading, parseHeading } = require('../headings');
-const { COMPANIES, NOTICES } = require('../vocabulary');
-const { classifyDetail, endsWithPlace } = require('./details');
+const { NOTICES } = require('../vocabulary');
+const { classifyDetail, endsWithPlace, isAppellation, isCompany } = require('./details');
 const { splitSegments } = require('./segments');
 const { endsMidPhrase, getLetterCase, isProse } = require('./wording');
 
@@ -38,9 +38,9 @@ function describeLine(line) {
     details,
     heading: parseHeading(name),
     isSubheading: isSubheading(name),
-    detailKind: classifyDetail(name),
+    detailKind: isAppellation(text) ? 'style' : classifyDetail(name),
     letterCase: getLetterCase(name),
-    isCompany: COMPANIES.occursIn(name),
+    isCompany: isCompany(name),
     isNotice:
       NOTICES.occursIn(name) || CONTACT_PATTERNS.some((pattern) => pattern.test(line.cells[0])),
     endsMidPhrase: line.endsInText && endsMidPhrase(text),

@@ -12,9 +12,16 @@ const PLACE_KINDS = ['region', 'country'];
 const STATE_SUFFIX_PATTERN = /, ?[A-Z]{2}$/;
 const MAX_PRODUCER_LENGTH = 60;
 
+function isCompany(text) {
+  return (
+    text.length <= MAX_PRODUCER_LENGTH &&
+    (COMPANIES.occursIn(text) || COMPANIES.findCompounds(text).length > 0)
+  );
+}
+
 /** Returns 'style', 'origin' or 'producer' if that is all that `text` states, otherwise null. */
 function classifyDetail(text) {
-  if (text.length <= MAX_PRODUCER_LENGTH && COMPANIES.occursIn(text)) return 'producer';
+  if (isCompany(text)) return 'producer';
   const terms = findTerms(text);
   const qualifiers = STYLE_QUALIFIERS.findPhrases(text);
   const spans = [...terms, ...qualifiers, ...CONNECTORS.findPhrases(text)];
@@ -36,4 +43,11 @@ function endsWithPlace(text) {
   return isPlace || STATE_SUFFIX_PATTERN.test(text);
 }
 
-module.exports = { classifyDetail, endsWithPlace };
+/** Returns whether `text` is a place that also names its wine, as "Rioja" does. */
+function isAppellation(text) {
+  const [term] = findTerms(text);
+  const isWholeText = term?.start === 0 && term.end === text.length;
+  return isWholeText && term.kind === 'region' && term.collection === 'Wine' && term.style !== null;
+}
+
+module.exports = { classifyDetail, endsWithPlace, isAppellation, isCompany };

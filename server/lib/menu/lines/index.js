@@ -4,6 +4,7 @@ const { describeLine } = require('./describeLine');
 const { createTranslationRemover, foldQuantityLines } = require('./folding');
 const { expandInlineLists } = require('./inlineLists');
 const { parseRow } = require('./parseRow');
+const { completeVariants } = require('./variants');
 
 /** Returns `columns` with `lines` in place of `rows`. */
 function parseLines(columns) {
@@ -17,7 +18,7 @@ function parseLines(columns) {
 
   return columns.map(({ parentRow }, index) => {
     const lines = foldedColumns[index].map(resolvePrice).map(resolveItemNumber);
-    return { parentRow, lines: expandInlineLists(lines).map(describeLine) };
+    return { parentRow, lines: completeVariants(expandInlineLists(lines)).map(describeLine) };
   });
 }
 

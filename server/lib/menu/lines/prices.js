@@ -30,6 +30,11 @@ const DECIMAL_PRICE_PATTERN = new RegExp(
   'gu',
 );
 
+const CLEAR_PRICE_PATTERN = new RegExp(
+  `${CURRENCY_PRICE_PATTERN.source}|${DECIMAL_PRICE_PATTERN.source}`,
+  'gu',
+);
+
 function parseAmount(amountText) {
   const [, wholeText, fractionText = '0', thousandsSuffix] = /^(.*?)(?:\D(\d\d?))?([kK])?$/.exec(
     amountText,
@@ -43,4 +48,9 @@ function parseAmounts(text) {
   return (text.match(AMOUNT_PATTERN) ?? []).map(parseAmount);
 }
 
-module.exports = { CURRENCY_PRICE_PATTERN, DECIMAL_PRICE_PATTERN, parseAmounts };
+module.exports = {
+  CLEAR_PRICE_PATTERN,
+  CURRENCY_PRICE_PATTERN,
+  DECIMAL_PRICE_PATTERN,
+  parseAmounts,
+};

@@ -1,8 +1,13 @@
 // Separates the words of a cell from its quantities: prices, ABV, volumes and other measures.
 const { findAbv } = require('../../text/abv');
 const { SERVINGS, SIZE_SUFFIXES, listUncoveredWords } = require('../vocabulary');
-const { normalizeText } = require('./cleanText');
-const { CURRENCY_PRICE_PATTERN, DECIMAL_PRICE_PATTERN, parseAmounts } = require('./prices');
+const { WIDE_SPACE, normalizeText } = require('./cleanText');
+const {
+  CLEAR_PRICE_PATTERN,
+  CURRENCY_PRICE_PATTERN,
+  DECIMAL_PRICE_PATTERN,
+  parseAmounts,
+} = require('./prices');
 
 // Marks where a cell is cut. Normalised text contains no tab.
 const CUT = '\t';
@@ -28,6 +33,7 @@ const CODE_NAME_PATTERN = /^(?![SML])[A-Z]-?\d{1,3}(?: |$)/;
 // The position between a price and a capitalised word.
 const ITEM_BREAK_PATTERN =
   /(?=\p{Lu}\p{L}{2})(?<=\p{L}.{0,12}(?:\p{Sc} ?\d{1,3}|\d[.,]\d\d ?\p{Sc}?)[,;]? )/u;
+const TELEPHONE_PATTERN = /\d{3}-\d{4}|\+\d\d /;
 const YEAR_PATTERN = /^[ (|-]{0,3}(?:19[5-9]\d|20[0-4]\d)[ )|-]{0,3}$/;
 
 /** Returns whether `text` has nothing but numbers, serving sizes and one stray letter. */
@@ -63,6 +69,15 @@ function removeSizeSuffix(text) {
   return suffix ? text.slice(0, suffix.start).trim() : text;
 }
 
+/** Returns the prices in `numberTexts`. Beside a clear price, a bare number is a size or an ABV. */
+function parsePrices(numberTexts) {
+  const text = numberTexts
+    .filter((numberText) => !YEAR_PATTERN.test(numberText) && !TELEPHONE_PATTERN.test(numberText))
+    .join(CUT);
+  const clearPrices = text.match(CLEAR_PRICE_PATTERN);
+  return (clearPrices ?? [text]).flatMap(parseAmounts).filter((amount) => amount > 0);
+}
+
 /** Returns `{ texts, prices, abv, hasVolume }` for a normalised `cell`. */
 function extractQuantities(cell) {
   const { text, abv } = cutAbv(cell);
@@ -74,12 +89,9 @@ function extractQuantities(cell) {
     .flatMap(splitAtBarePrices);
 
   const texts = pieces.filter((piece) => !isQuantityText(piece)).map((piece) => piece.trim());
-  const prices = pieces
-    .filter(isQuantityText)
-    .flatMap((piece) => piece.split('  '))
-    .filter((piece) => !YEAR_PATTERN.test(piece))
-    .flatMap(parseAmounts)
-    .filter((amount) => amount > 0);
+  const prices = parsePrices(
+    pieces.filter(isQuantityText).flatMap((piece) => piece.split(WIDE_SPACE)),
+  );
   return {
     texts: prices.length > 0 ? texts.map(removeSizeSuffix) : texts,
     prices,

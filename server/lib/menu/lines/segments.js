@@ -77,7 +77,10 @@ function splitAtHyphen(text) {
   const index = text.indexOf('-');
   const rest = text.slice(index + 1);
   const isDetail =
-    index > 0 && rest.includes(' ') && (classifyDetail(rest) === 'style' || isProse(rest));
+    index > 0 &&
+    /^\p{Lu}/u.test(text) &&
+    rest.includes(' ') &&
+    (classifyDetail(rest) === 'style' || isProse(rest));
   const isInsideTerm = () => findTerms(text).some(({ start, end }) => start < index && index < end);
   return isDetail && !isInsideTerm() && !endsWithPlace(rest) ? splitAt(text, index) : [text];
 }

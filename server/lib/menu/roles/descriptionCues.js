@@ -88,8 +88,17 @@ const DESCRIPTION_CUES = {
   isDetached: [-4, ({ line, profile }) => isDetached(line, profile)],
 
   repeatsPrice: [-4, repeatsPrice],
+  annotatesOtherSize: [
+    2.5,
+    ({ line, profile }) =>
+      line.hasVolume && line.letterCase === 'lower' && profile.hasCapitalizedNames,
+  ],
   repeatsAbv: [-3, repeatsAbv],
-  repeatsCells: [-2, ({ line, entry }) => line.isTabular && entry.nameLine.isTabular],
+  repeatsCells: [
+    -2,
+    ({ line, entry }) =>
+      line.isTabular && entry.nameLine.isTabular && !(line.isPhotographed && entry.hasPrice),
+  ],
   followsFinalPrice: [
     -2,
     ({ previous, previousRole }) => previousRole === 'description' && hasPrice(previous),

@@ -20,7 +20,7 @@ const startsGroup = ({ line, next }) => next && isWider(line.gapAbove, next.gapA
 const NAME_CUES = {
   hasPrice: [1, ({ line }) => hasOwnPrice(line)],
   hasListMarker: [1.5, ({ line }) => line.hasListMarker],
-  isTabular: [1.5, ({ line }) => line.isTabular],
+  isTabular: [1.5, ({ line, profile }) => line.isTabular && (hasPrice(line) || !profile.isPriced)],
   followsHeading: [1, ({ previousRole }) => previousRole === 'heading'],
   startsGroup: [0.5, startsGroup],
 

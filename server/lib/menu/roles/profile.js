@@ -59,12 +59,18 @@ function estimateProfile(columns) {
       )
       .map((line) => line.gapAbove),
   );
+  // Where an entry ends with its price on a line of its own, the line after that is a name.
+  const linesAfterPrices = columns.flatMap((column) =>
+    column.lines.filter((line, index) => column.lines[index - 1]?.foldedPrice && isShortLine(line)),
+  );
+  const isPriceLast =
+    linesAfterPrices.length >= Math.max(MIN_SAMPLE_COUNT, lines.filter(hasOwnPrice).length);
   const minPricedCount = Math.max(MIN_PRICED_COUNT, MIN_PRICED_FRACTION * candidates.length);
   return {
-    ...measureNames(narrowSample(candidates, hasOwnPrice)),
+    ...measureNames(isPriceLast ? linesAfterPrices : narrowSample(candidates, hasOwnPrice)),
     narrowGap: computeQuantile(gaps, GAP_QUANTILES.narrow),
     wideGap: computeQuantile(gaps, GAP_QUANTILES.wide),
-    isPriced: lines.filter(hasPrice).length >= minPricedCount,
+    isPriced: isPriceLast || lines.filter(hasPrice).length >= minPricedCount,
     hasDescriptions: false,
     lacksDescriptions: false,
   };

@@ -1,0 +1,35 @@
+// Completes the variants that are listed under their brand: "Glenfiddich", "12 Year", "15 Year".
+const { parseHeading } = require('../headings');
+const { VARIANTS, listUncoveredWords } = require('../vocabulary');
+const { classifyDetail } = require('./details');
+
+const AGE_PATTERN = /^\d\d? ?(?:years?|yrs?|y\.?o|años|ans|anni|jahre)\b/i;
+
+const hasPrice = (line) => (line.price ?? line.foldedPrice) !== null;
+
+function isVariant(line) {
+  const [text] = line.texts;
+  const hasOnlyVariantWords = listUncoveredWords(text, VARIANTS.findPhrases(text)).length === 0;
+  return hasPrice(line) && (hasOnlyVariantWords || AGE_PATTERN.test(text));
+}
+
+function mayBeBrand(line) {
+  const [text] = line.texts;
+  return !hasPrice(line) && !parseHeading(text) && classifyDetail(text) === 'producer';
+}
+
+/** Returns `lines` with each such brand moved from its own line to the start of its variants. */
+function completeVariants(lines) {
+  let brandLine = null;
+  return lines.flatMap((line, index) => {
+    if (brandLine && isVariant(line)) {
+      const texts = line.texts.with(0, `${brandLine.texts[0]} ${line.texts[0]}`);
+      return [{ ...line, texts, isTabular: true }];
+    }
+    const next = lines[index + 1];
+    brandLine = next && mayBeBrand(line) && isVariant(next) ? line : null;
+    return brandLine ? [] : [line];
+  });
+}
+
+module.exports = { completeVariants };

@@ -9,6 +9,9 @@ import { readLaunchOptions } from './launchOptions';
 import { seedNewDatabase } from './sample/seedNewDatabase';
 import { askPurchaseOutcome, createBillingSwitch } from './standIns/billingSwitch';
 import { createBrowserStandIns } from './standIns/browser';
+import { preserveCoveredScreenLayout } from './standIns/browser/coveredScreens';
+
+if (Platform.OS === 'web') preserveCoveredScreenLayout();
 
 const { apiUrl, buildSeed } = readLaunchOptions();
 const platformServices = {

@@ -1,30 +1,16 @@
 // Full-text search over the library, ignoring case and accents.
 import { foldText } from '@aftersip/common/text';
 
-// Entities are immutable, so the folded text of each is computed once.
-const foldedTextCache = new WeakMap();
-
-function getFoldedText(entity, fieldNames) {
-  let text = foldedTextCache.get(entity);
-  if (text === undefined) {
-    text = foldText(fieldNames.map((fieldName) => entity[fieldName] ?? '').join(' '));
-    foldedTextCache.set(entity, text);
-  }
-  return text;
+function buildSearchText({ drink, tastings }, tagsById) {
+  const parts = [drink.name, drink.producer, drink.style, drink.origin];
+  for (const tagId of drink.tagIds) parts.push(tagsById.get(tagId).name);
+  for (const { location, notes } of tastings) parts.push(location, notes);
+  return parts.filter(Boolean).map(foldText).join(' ');
 }
 
 /** Returns a Map from drink ID to all of that drink's searchable text. */
 export function buildSearchIndex(entries, tagsById) {
-  const searchIndex = new Map();
-  for (const { drink, tastings } of entries) {
-    const parts = [
-      getFoldedText(drink, ['name', 'producer', 'style', 'origin']),
-      ...drink.tagIds.map((tagId) => getFoldedText(tagsById.get(tagId), ['name'])),
-      ...tastings.map((tasting) => getFoldedText(tasting, ['location', 'notes'])),
-    ];
-    searchIndex.set(drink.id, parts.join(' '));
-  }
-  return searchIndex;
+  return new Map(entries.map((entry) => [entry.drink.id, buildSearchText(entry, tagsById)]));
 }
 
 /** Returns the entries whose text contains every word of `query`. */

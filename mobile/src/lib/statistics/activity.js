@@ -5,7 +5,6 @@ import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
 import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
-import { findPartitionIndex } from '../arrays';
 import { getLocalDay, getTastingDay } from '../dates';
 import { getPeriodStart } from './periods';
 
@@ -33,10 +32,13 @@ export function buildActivity(sortedTastings, period, today) {
     startDay: getLocalDay(date),
     tastingCount: 0,
   }));
+  const lastIndex = buckets.length - 1;
+  let index = lastIndex;
   for (const { tastedAt } of sortedTastings) {
-    const bucketIndex = findPartitionIndex(buckets, ({ startDay }) => startDay <= tastedAt) - 1;
-    // A tasting logged in another zone can fall on the day before the first bucket.
-    buckets[Math.max(bucketIndex, 0)].tastingCount += 1;
+    while (index > 0 && tastedAt < buckets[index].startDay) index -= 1;
+    // An earlier instant in another zone can be on a later day.
+    while (index < lastIndex && tastedAt >= buckets[index + 1].startDay) index += 1;
+    buckets[index].tastingCount += 1;
   }
   return { unit, buckets };
 }

@@ -1,35 +1,35 @@
 // Ranks drinks, styles and producers by their ratings.
 import { buildNameKey } from '@aftersip/common/text';
-import { groupBy } from '../arrays';
+import { findPartitionIndex } from '../arrays';
 import { calculateAverage } from '../diary/ratings';
+import { mergeTotals } from './totals';
 
-/**
- * Returns the best `limit` of `totals` (`{ ratingSum, ratingCount }`), each with its `average`.
- * The rounded average is compared, because it is what the user sees; more ratings win a tie.
- */
+// The rounded average is compared, because it is what the user sees; more ratings win a tie.
+function compareTotals(left, right) {
+  return calculateAverage(right) - calculateAverage(left) || right.ratingCount - left.ratingCount;
+}
+
+/** Returns the best `limit` of `totals`, each with its `average`, without sorting the rest. */
 export function rankByRating(totals, limit) {
-  return totals
-    .filter(({ ratingCount }) => ratingCount > 0)
-    .sort(
-      (left, right) =>
-        calculateAverage(right) - calculateAverage(left) || right.ratingCount - left.ratingCount,
-    )
-    .slice(0, limit)
-    .map((total) => ({ ...total, average: calculateAverage(total) }));
+  const best = [];
+  for (const total of totals) {
+    if (total.ratingCount === 0) continue;
+    if (best.length === limit && compareTotals(best[limit - 1], total) <= 0) continue;
+    const index = findPartitionIndex(best, (other) => compareTotals(other, total) <= 0);
+    best.splice(index, 0, total);
+    if (best.length > limit) best.pop();
+  }
+  return best.map((total) => ({ ...total, average: calculateAverage(total) }));
 }
 
 /** Ranks the values of the drink field `fieldName`, merging different spellings of a value. */
 export function rankFieldValues(drinkTotals, fieldName, limit) {
-  const totalsByKey = new Map();
-  for (const [name, group] of groupBy(drinkTotals, ({ drink }) => drink[fieldName])) {
-    if (name === null) continue;
-    const key = buildNameKey(name);
-    const total = totalsByKey.get(key) ?? { name, ratingSum: 0, ratingCount: 0 };
-    for (const { ratingSum, ratingCount } of group) {
-      total.ratingSum += ratingSum;
-      total.ratingCount += ratingCount;
-    }
-    totalsByKey.set(key, total);
-  }
-  return rankByRating([...totalsByKey.values()], limit);
+  const getValue = (drink) => drink[fieldName];
+  // Merging equal spellings first leaves few values to fold.
+  const spellingTotals = mergeTotals(drinkTotals, getValue).filter(({ drink }) => getValue(drink));
+  const valueTotals = mergeTotals(spellingTotals, (drink) => buildNameKey(getValue(drink)));
+  return rankByRating(valueTotals, limit).map((total) => ({
+    ...total,
+    name: getValue(total.drink),
+  }));
 }

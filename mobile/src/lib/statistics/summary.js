@@ -1,40 +1,46 @@
 // The figures of the Stats screen, for the tastings of one period.
-import { groupBy } from '../arrays';
-import { getAverageRating, sumRatings } from '../diary/ratings';
+import { calculateAverage } from '../diary/ratings';
 import { rankByRating, rankFieldValues } from './ranking';
+import { createTotal, mergeTotals } from './totals';
 
 const TOP_DRINK_COUNT = 10;
 const PALATE_ENTRY_COUNT = 3;
 
-function sumSpendByCurrency(tastings) {
+// One pass over the tastings; every other figure is derived from the totals per drink.
+function accumulateTastings(tastings, drinksById) {
+  const totalsByDrinkId = new Map();
   const spendByCurrency = {};
-  for (const { priceMinor, currency } of tastings) {
-    if (priceMinor === null) continue;
-    spendByCurrency[currency] = (spendByCurrency[currency] ?? 0) + priceMinor;
+  for (const { drinkId, rating, priceMinor, currency } of tastings) {
+    let total = totalsByDrinkId.get(drinkId);
+    if (!total) {
+      total = createTotal(drinksById.get(drinkId));
+      totalsByDrinkId.set(drinkId, total);
+    }
+    total.tastingCount += 1;
+    if (rating !== null) {
+      total.ratingSum += rating;
+      total.ratingCount += 1;
+    }
+    if (priceMinor !== null)
+      spendByCurrency[currency] = (spendByCurrency[currency] ?? 0) + priceMinor;
   }
-  return spendByCurrency;
+  return { drinkTotals: [...totalsByDrinkId.values()], spendByCurrency };
 }
 
 function countByCollection(drinkTotals) {
-  return [...groupBy(drinkTotals, ({ drink }) => drink.collectionId)]
-    .map(([collectionId, group]) => ({
-      collectionId,
-      tastingCount: group.reduce((sum, { tastingCount }) => sum + tastingCount, 0),
-    }))
+  return mergeTotals(drinkTotals, ({ collectionId }) => collectionId)
+    .map(({ drink, tastingCount }) => ({ collectionId: drink.collectionId, tastingCount }))
     .sort((left, right) => right.tastingCount - left.tastingCount);
 }
 
 export function summarizeTastings(tastings, drinksById) {
-  const drinkTotals = [...groupBy(tastings, ({ drinkId }) => drinkId)].map(([drinkId, group]) => {
-    const { ratingSum, ratingCount } = sumRatings(group);
-    return { drink: drinksById.get(drinkId), tastingCount: group.length, ratingSum, ratingCount };
-  });
-
+  const { drinkTotals, spendByCurrency } = accumulateTastings(tastings, drinksById);
+  const [grandTotal] = mergeTotals(drinkTotals, () => 'all');
   return {
     drinkCount: drinkTotals.length,
     tastingCount: tastings.length,
-    spendByCurrency: sumSpendByCurrency(tastings),
-    averageRating: getAverageRating(tastings),
+    spendByCurrency,
+    averageRating: grandTotal ? calculateAverage(grandTotal) : null,
     collectionCounts: countByCollection(drinkTotals),
     topDrinks: rankByRating(drinkTotals, TOP_DRINK_COUNT),
     topStyles: rankFieldValues(drinkTotals, 'style', PALATE_ENTRY_COUNT),

@@ -7,7 +7,12 @@ export function buildTimelineRows(sortedTastings) {
   const tastingsByDay = groupBy(sortedTastings, getTastingDay);
   // Across time zones, the order of instants is not always the order of calendar days.
   const days = [...tastingsByDay.keys()].sort().reverse();
-  return days.flatMap((day) => [day, ...tastingsByDay.get(day)]);
+  const rows = [];
+  for (const day of days) {
+    rows.push(day);
+    for (const tasting of tastingsByDay.get(day)) rows.push(tasting);
+  }
+  return rows;
 }
 
 export function isDayRow(row) {

@@ -13,14 +13,12 @@ import { Button, ButtonRow, Screen, ScreenScrollView, TabHeader } from '../../co
 import { buildActivity } from '../../lib/statistics/activity';
 import { summarizeTastings } from '../../lib/statistics/summary';
 import { selectSettings } from '../../store/selectors/device';
-import { selectDrinksById } from '../../store/selectors/diary';
 import usePeriodTastings from './usePeriodTastings';
 
 export default function StatsScreen({ navigation }) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState('all');
-  const { tastings, today } = usePeriodTastings(period);
-  const drinksById = useSelector(selectDrinksById);
+  const { drinksById, tastings, today } = usePeriodTastings(period);
   const { currency } = useSelector(selectSettings);
   const summary = useMemo(() => summarizeTastings(tastings, drinksById), [tastings, drinksById]);
   const activity = useMemo(

@@ -1,13 +1,11 @@
 // Every tasting of a period, grouped by day. Route parameter: the initial `period`.
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import TastingCard from '../../components/drinks/TastingCard';
 import EmptyPeriod from '../../components/stats/EmptyPeriod';
 import PeriodSelector from '../../components/stats/PeriodSelector';
 import { Screen, ScreenList, StackHeader } from '../../components/ui';
 import { buildTimelineRows, isDayRow } from '../../lib/statistics/timeline';
-import { selectDrinksById } from '../../store/selectors/diary';
 import DayHeading from './DayHeading';
 import usePeriodTastings from './usePeriodTastings';
 
@@ -17,8 +15,7 @@ const getRowType = (row) => (isDayRow(row) ? 'day' : 'tasting');
 export default function TimelineScreen({ route }) {
   const { t } = useTranslation();
   const [period, setPeriod] = useState(route.params.period);
-  const { tastings, today } = usePeriodTastings(period);
-  const drinksById = useSelector(selectDrinksById);
+  const { drinksById, tastings, today } = usePeriodTastings(period);
   const rows = useMemo(() => buildTimelineRows(tastings), [tastings]);
 
   function renderRow(row) {

@@ -17,7 +17,7 @@ const { createFormatters } = require('../mobile/src/lib/formatters');
 const { DATE_ORDERS } = require('../mobile/src/lib/import/dateCells');
 const { FileError } = require('../mobile/src/lib/import/FileError');
 const { buildImportLocale } = require('../mobile/src/lib/import/importLocale');
-const { previewImport } = require('../mobile/src/lib/import/previewImport');
+const { countUndatedTastings, previewImport } = require('../mobile/src/lib/import/previewImport');
 const { RATING_SCALES } = require('../mobile/src/lib/import/ratings');
 const { readTable } = require('../mobile/src/lib/import/readTable');
 
@@ -86,7 +86,8 @@ function formatResult({ additions, skippedRows }) {
   };
 }
 
-function listRemarks({ additions, assumptions, ignoredHeaders, undatedCount }) {
+function listRemarks({ additions, assumptions, ignoredHeaders }) {
+  const undatedCount = countUndatedTastings(additions);
   const { dateOrder, ratingScale } = assumptions;
   return [
     ratingScale && `Assumed --rating-scale=${ratingScale}`,

@@ -36,8 +36,10 @@ test('a sheet is previewed, corrected and imported from the empty Library', asyn
   await expect(app.getText('Row 4 · Tide Table')).toBeVisible();
   await expect(app.getByRole('radio', '5')).toBeChecked();
 
-  await app.chooseOption('10');
-  await app.chooseOption('Day first');
+  for (const option of ['10', 'Day first']) {
+    await app.chooseOption(option);
+    await expect(app.getByRole('radio', option)).toBeChecked();
+  }
   await app.pressButton('Import');
   await app.pressButton(/^Huila.*Rated 4 out of 10/);
   await expect(app.getText(/Apr 3, 2021/)).toBeVisible();

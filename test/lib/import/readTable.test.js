@@ -56,6 +56,7 @@ test.each([
   ['no content', ' \n', 'empty'],
   ['only a header', 'Name,Rating\n', 'empty'],
   ['no name column', 'Label,Type,Rating\nA,Beer,7', 'noHeader'],
+  ['no name column and decimal commas', 'Type;Price\nTea;4,20', 'noHeader'],
   ['no header row', 'A,Beer,7\nB,Wine,8', 'noHeader'],
   ['all rows wrapped', '"Name,Rating"\n"A,7"', 'wrappedRows'],
   ['all data rows wrapped', 'Name,Rating\n"A,7"\n"""B, C"",8"', 'wrappedRows'],

@@ -1,3 +1,4 @@
+import { countUndatedTastings } from '@aftersip/mobile/src/lib/import/previewImport';
 import { BRITISH_LOCALE, previewContent, previewLines } from './previewContent';
 
 describe('Untappd', () => {
@@ -115,8 +116,8 @@ describe('a spreadsheet', () => {
 
   test('an undated tasting takes the day of the import, and is counted', async () => {
     const preview = await previewLines(['Name,Rating', 'A,7'], { now: new Date(2025, 0, 9, 15) });
+    expect(countUndatedTastings(preview)).toBe(1);
     expect(preview).toMatchObject({
-      undatedCount: 1,
       tastings: [{ tastedAt: '2025-01-09T00:00:00+01:00' }],
     });
   });

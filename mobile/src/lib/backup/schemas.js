@@ -1,6 +1,6 @@
 // What a backup of format 1 may hold. Fields that are not listed here are dropped.
 import { MAX_ABV, MAX_NAME_LENGTH, MAX_RATING, MIN_RATING } from '@aftersip/common/limits';
-import { z } from 'zod';
+import { z } from '@aftersip/common/zod';
 import { convertToMajorUnits, CURRENCY_CODES } from '../currencies';
 import { BUILT_IN_COLLECTIONS } from '../diary/collections';
 import { MAX_NOTES_LENGTH } from '../diary/formSchemas';

@@ -51,7 +51,7 @@ function parseDataRows(text, { delimiter, newline, rowNumber: headerRowNumber })
   return new Promise((resolve, reject) => {
     function collectChunk({ data, errors }, parser) {
       // A stray quote swallows the rows after it. An incomplete last row is parsed again.
-      const quoteError = errors.find(({ row }) => row < data.length);
+      const quoteError = errors.find(({ row }) => row < data.length || data.length === 0);
       if (quoteError) reject(new FileError('quotes', { row: rowNumber + quoteError.row + 1 }));
       for (const cells of data) {
         rowNumber += 1;

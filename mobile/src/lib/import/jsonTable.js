@@ -14,9 +14,13 @@ export function parseJson(text) {
   }
 }
 
+const isObject = (value) => value !== null && typeof value === 'object';
+
+// An array, such as a list of tags, becomes one cell. `join` gives blank text for null.
 function convertToText(value) {
-  if (value === null || value === undefined) return '';
-  return typeof value === 'string' ? value : JSON.stringify(value);
+  const items = Array.isArray(value) ? value : [value];
+  if (items.some(isObject)) throw new FileError('damaged');
+  return items.join(', ');
 }
 
 /** Returns `{ layout, rows, getCell(row, columnIndex) }`; throws FileError. */
@@ -26,7 +30,7 @@ export function readJsonTable(text, sources) {
 
   const keys = new Set();
   for (const record of records) {
-    if (record === null || typeof record !== 'object') throw new FileError('damaged');
+    if (!isObject(record)) throw new FileError('damaged');
     Object.keys(record).forEach((key) => keys.add(key));
   }
   const layout = recognizeLayout([...keys], sources);

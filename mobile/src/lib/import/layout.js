@@ -5,7 +5,7 @@ import { CURRENCY_CODES } from '../currencies';
 const MAX_HEADER_LENGTH = 60;
 // The unit or scale in "Price (€)", "Price EUR", "Score /100", "Rating 1-5" or "Rating out of 5".
 const UNIT_PATTERN = new RegExp(
-  String.raw`\(.*?\)|\[.*?\]|\bout of\b|\d+|\b(?:in )?(?:${CURRENCY_CODES.join('|')})$`,
+  String.raw`\(.*?\)|\[.*?\]|(?:/|\bout of|\b[01] ?[-–]) ?\d+|\b(?:in )?(?:${CURRENCY_CODES.join('|')})$`,
   'gi',
 );
 

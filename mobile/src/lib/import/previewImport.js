@@ -27,8 +27,11 @@ export async function previewImport(table, options, onProgress) {
     validRows,
     additions,
     skippedRows: [...invalidRows, ...duplicateRows.map(describeDuplicateRow)],
-    undatedCount: additions.tastings.filter(({ isUndated }) => isUndated).length,
     // An app's export has dozens of columns that its user never filled in.
     ignoredHeaders: source === 'spreadsheet' ? listIgnoredHeaders(table.layout) : [],
   };
+}
+
+export function countUndatedTastings({ tastings }) {
+  return tastings.filter(({ isUndated }) => isUndated).length;
 }

@@ -1,22 +1,15 @@
-// Imports the previewed file: whole, or as far as `capacity` new drinks allow.
-import { useMemo } from 'react';
+// Imports the previewed file: whole, or as much of it as the free plan holds.
 import { useTranslation } from 'react-i18next';
-import { Button, ScreenFooter } from '../../components/ui';
+import { Button, ProgressBar, ScreenFooter } from '../../components/ui';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import usePaywall from '../../hooks/usePaywall';
-import { keepNewestDrinks } from '../../lib/import/keepNewestDrinks';
 import { commitImport } from '../../store/thunks/importExport';
-import { hasAdditions } from './AdditionCounts';
 
-export default function ImportButtons({ transfer: { preview, savePreview }, capacity }) {
+export default function ImportButtons({ transfer, canImport, isOverLimit }) {
   const { t } = useTranslation();
   const { dispatchWithinDrinkLimit, showPaywall } = usePaywall();
-  const { additions } = preview;
-  const isOverLimit = additions.drinks.length > capacity;
-  const canImport = useMemo(
-    () => hasAdditions(keepNewestDrinks(additions, capacity)),
-    [additions, capacity],
-  );
+  const { preview, progress, savePreview } = transfer;
+  const isUpdating = progress !== null;
 
   const importRows = (options) =>
     savePreview(() => dispatchWithinDrinkLimit(commitImport(preview, options)));
@@ -27,13 +20,19 @@ export default function ImportButtons({ transfer: { preview, savePreview }, capa
 
   return (
     <ScreenFooter>
+      {isUpdating && <ProgressBar {...progress} />}
       <Button
         label={isOverLimit ? t('import.submitNewest') : t('import.submit')}
-        disabled={!canImport}
+        disabled={isUpdating || !canImport}
         onPress={() => importRows({ keepsNewestOnly: isOverLimit })}
       />
       {isOverLimit && (
-        <Button variant="plain" label={t('premium.get')} onPress={subscribeAndImport} />
+        <Button
+          variant="plain"
+          label={t('premium.get')}
+          disabled={isUpdating}
+          onPress={subscribeAndImport}
+        />
       )}
     </ScreenFooter>
   );

@@ -25,10 +25,6 @@ export default function RestorePreview({ transfer, includesSettings, onIncludesS
           label={t('restore.createdOn', { date: formatDate(getLocalDay(backup.createdAt)) })}
           onPress={transfer.chooseFile}
         />
-        <AdditionCounts
-          additions={additions}
-          footnote={hasUpdates && t('restore.updatedDrinks', { total: updatedDrinks.length })}
-        />
         <RowGroup>
           <SwitchRow
             icon="settings-outline"
@@ -38,6 +34,10 @@ export default function RestorePreview({ transfer, includesSettings, onIncludesS
             onChange={onIncludesSettingsChange}
           />
         </RowGroup>
+        <AdditionCounts
+          additions={additions}
+          footnote={hasUpdates && t('restore.updatedDrinks', { total: updatedDrinks.length })}
+        />
       </ScreenScrollView>
       <ScreenFooter>
         <Button

@@ -7,13 +7,14 @@ import TransferProgress from './TransferProgress';
 /** `transfer` is the result of useFileTransfer; `introduction` holds the props of EmptyState. */
 export default function TransferLayout({ title, introduction, transfer, children }) {
   const { t } = useTranslation();
-  const { chooseFile, errorMessage, preview, progress } = transfer;
+  const { chooseFile, errorMessage, isSaving, preview, progress } = transfer;
+  const showsPreview = preview !== null && !isSaving;
   return (
     <Screen>
       <StackHeader title={title} />
-      {progress && <TransferProgress {...progress} />}
-      {!progress && preview && children}
-      {!progress && !preview && (
+      {showsPreview && children}
+      {!showsPreview && progress && <TransferProgress {...progress} />}
+      {!showsPreview && !progress && (
         <ScreenScrollView>
           <TransferError message={errorMessage} />
           <EmptyState {...introduction}>

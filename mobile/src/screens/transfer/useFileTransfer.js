@@ -53,16 +53,17 @@ export default function useFileTransfer({ buildPreview, successMessage }) {
   }
 
   /** `buildNextPreview(onProgress)` resolves with the preview that replaces the current one. */
-  function replacePreview(buildNextPreview) {
-    setPreview(null);
+  function loadPreview(buildNextPreview) {
     return runPhase(PHASES.reading, async () => setPreview(await buildNextPreview(setFraction)));
   }
 
   async function pickAndPreviewFile() {
+    if (phase !== null) return;
     const pickedFile = await documents.pickDocument();
     if (!pickedFile) return;
     setFile(pickedFile);
-    await replacePreview((onProgress) => buildPreview(pickedFile, onProgress));
+    setPreview(null);
+    await loadPreview((onProgress) => buildPreview(pickedFile, onProgress));
   }
 
   /** `commit(onProgress)` resolves with null if the user backed out. */
@@ -76,11 +77,13 @@ export default function useFileTransfer({ buildPreview, successMessage }) {
   }
 
   const [chooseFile] = useAsyncAction(pickAndPreviewFile, { errorKey: PHASES.reading.errorKey });
+  const [replacePreview] = useAsyncAction(loadPreview);
   const [savePreview] = useAsyncAction(commitAndLeave);
   return {
     fileName: file?.name,
     preview,
     progress: phase && { label: t(phase.labelKey), fraction },
+    isSaving: phase === PHASES.saving,
     errorMessage,
     chooseFile,
     replacePreview,

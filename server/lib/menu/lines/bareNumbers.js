@@ -6,7 +6,7 @@ const { parseAmounts } = require('./prices');
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d)?`;
 const TRAILING_NUMBERS_PATTERN = new RegExp(
-  String.raw`(?<!\b(?:no|nr|batch|bin|cask|vol|edition|series|release)\.?|[#°º])(?:[ -]|(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
+  String.raw`(?<!\b(?:no|nr|(?<!small )batch|bin|vol|series)\.?|[#°º])(?:[ -]|(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
   'iu',
 );
 const LEADING_NUMBER_PATTERN = /^[A-Z]?(\d{1,4})\.?(?: +(?=\D)|$)/;

@@ -17,7 +17,7 @@ const VOLUME_UNIT = String.raw`[mc][li1]|(?:fl\.? ?)?oz|0z|ounces?|cc|мл|毫�
 const LITRE_UNIT = 'd?l|ltr?|lit(?:er|re|ro)s?|л';
 const VOLUME_PATTERN = new RegExp(
   [
-    String.raw`(?<![\d.,])\d[\do]{0,3}(?:[.,]\d\d?)? ?(?:${VOLUME_UNIT})(?![\p{L}'’])\.?`,
+    String.raw`(?<![\d.,])\d[\do]{0,3}(?:[.,]\d\d?)? ?(?:(?:${VOLUME_UNIT})(?![\p{L}'’])|ml|oz)\.?`,
     // "4.50 L" is a price followed by the size "large".
     String.raw`(?<![\d.,])(?:0[.,]\d{1,3}|\d(?:[.,/]\d)?) ?(?:${LITRE_UNIT})(?![\p{L}'’])\.?`,
     // Litres often have no unit before a price: "0,33 3,50".

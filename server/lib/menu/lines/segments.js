@@ -89,10 +89,13 @@ function splitAtHyphen(text) {
 function splitAtOrigin(text) {
   const parts = text.split(/(?=,| \/ )/);
   const namesWine = (part) =>
-    findTerms(part).some((term) => term.kind !== 'producer' && term.style);
+    findTerms(part).some(
+      (term) => term.kind !== 'producer' && term.collection === 'Wine' && term.style,
+    );
   const originIndex = parts.findIndex((part, index) => {
     const isAppellation = index === 1 && namesWine(part) && !namesWine(parts[0]);
-    return index > 0 && !isAppellation && classifyDetail(part) === 'origin';
+    const kind = index > 0 && !isAppellation && classifyDetail(part);
+    return kind === 'origin' || (kind === 'style' && findTerms(part).at(-1)?.collection === 'Beer');
   });
   return splitAt(text, originIndex > 0 && parts.slice(0, originIndex).join('').length);
 }

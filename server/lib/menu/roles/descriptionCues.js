@@ -61,7 +61,11 @@ const DESCRIPTION_CUES = {
       isLarger(entry.nameLine, line) && isLarger(profile.typicalName, line),
   ],
   hasFewerCapitals: [1.5, ({ line, entry }) => hasMoreCapitals(entry.nameLine, line)],
-  isLarger: [-2, ({ line, previous }) => isLarger(line, previous) && !line.isProse],
+  isLarger: [
+    -2,
+    ({ line, previous, profile }) =>
+      isLarger(line, previous) && !line.isProse && !isTight(line, profile),
+  ],
   isMuchLarger: [
     -2,
     ({ line, previous }) =>
@@ -91,7 +95,8 @@ const DESCRIPTION_CUES = {
   annotatesOtherSize: [
     2.5,
     ({ line, profile }) =>
-      line.hasVolume && line.letterCase === 'lower' && profile.hasCapitalizedNames,
+      line.hasVolume &&
+      (isTight(line, profile) || (line.letterCase === 'lower' && profile.hasCapitalizedNames)),
   ],
   repeatsAbv: [-3, repeatsAbv],
   repeatsCells: [

@@ -17,7 +17,11 @@ const {
 /** "Cocktails £9" over names without prices. */
 function pricesTheListBelow({ line, next, profile }) {
   if (!hasPrice(line) || !next || hasPrice(next) || next.isProse || isCategory(next)) return false;
-  return isCategory(line) || (line.heading !== null && isLarger(line, profile.typicalName));
+  const hasSectionWords = line.heading !== null || line.isSubheading;
+  return (
+    isCategory(line) ||
+    (hasSectionWords && (next.hasListMarker || isLarger(line, profile.typicalName)))
+  );
 }
 
 function resemblesNextLine({ line, next }) {

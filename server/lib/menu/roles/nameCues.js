@@ -74,6 +74,7 @@ const CONTINUATION_CUES = {
   changesSize: [-3, ({ line, previous }) => !isSameSize(line, previous)],
   changesCase: [-3, ({ line, previous }) => !isSameCase(line, previous)],
   isDescriptive: [-2, ({ line }) => line.isProse || line.detailKind === 'origin'],
+  isAnotherBrand: [-1.5, ({ line }) => line.detailKind === 'producer' && !line.isCompany],
   isListItem: [-3, ({ line }) => line.hasListMarker || line.isTabular],
   followsHeadingWords: [-1, ({ previous }) => hasHeadingWords(previous) && !hasPrice(previous)],
   followsEndOfName: [

@@ -1,20 +1,24 @@
 // Chooses each drink's collection by a vote of its heading, its own text and the drinks around it.
 const { identifyDrink } = require('../../knowledge');
 const { findDrinkWords } = require('../headings');
+const { findTerms } = require('../vocabulary');
 const { listNeighbors } = require('./neighbors');
 
 // Drinks that menus commonly list under the heading of another collection.
 const COLLECTIONS_LISTED_UNDER = {
+  Wine: ['Cocktails'],
   Coffee: ['Tea', 'Other'],
   Tea: ['Coffee', 'Other'],
-  Spirits: ['Whisky'],
+  Whisky: ['Cocktails'],
+  Spirits: ['Whisky', 'Cocktails'],
   Other: ['Coffee', 'Tea', 'Beer'],
 };
 const WEIGHTS = {
-  ownText: 3,
+  nameAndDetails: 3,
+  detailsAlone: 2,
   nameListedUnderHeading: 4,
   heading: 4,
-  doubtfulHeading: 1.5,
+  doubtfulHeading: 1.25,
   allNeighbors: 2,
   wholeMenu: 0.5,
 };
@@ -36,45 +40,55 @@ function findWinner(votes) {
   return [...totals].sort((a, b) => b[1] - a[1])[0]?.[0];
 }
 
-function getHeadingWeight({ collections, isInherited }, neighborCollections) {
-  // When a heading is unreadable, its drinks appear to continue the section before it. Cocktails
-  // are exempt, because their ingredients always suggest other collections.
-  const isContradicted =
-    !collections.includes('Cocktails') &&
-    neighborCollections.length >= MIN_CONTRADICTING_NEIGHBORS &&
-    !neighborCollections.some((collection) => collections.includes(collection));
-  const isDoubtful = isInherited || isContradicted || collections.length > 1;
-  return isDoubtful ? WEIGHTS.doubtfulHeading : WEIGHTS.heading;
+/** When a heading is unreadable, its drinks appear to continue the section before it. */
+function isContradicted({ collections }, neighbors) {
+  if (neighbors.some(({ ownCollection }) => collections.includes(ownCollection))) return false;
+  // The spirits in a description may be the ingredients of a cocktail.
+  const witnesses = neighbors.filter(
+    ({ ownCollection, nameCollection }) =>
+      ['Beer', 'Wine', 'Cocktails'].includes(ownCollection) || nameCollection,
+  );
+  return witnesses.length >= MIN_CONTRADICTING_NEIGHBORS;
 }
 
-function chooseCollection({ name, ownCollection, section }, neighbors, menuCollection) {
-  const isCocktailSection = !section.isInherited && section.collections.join() === 'Cocktails';
-  const neighborCollections = neighbors
-    .map((neighbor) => neighbor.ownCollection)
-    .filter(
-      (collection) =>
-        collection && !(isCocktailSection && !['Beer', 'Wine', 'Cocktails'].includes(collection)),
-    );
-  const headingWeight = getHeadingWeight(section, neighborCollections);
-  const nameCollection = inferCollection({ name });
-  const isListedUnderHeading = section.collections.some((collection) =>
-    COLLECTIONS_LISTED_UNDER[collection]?.includes(nameCollection),
+function isListedUnderOtherHeading({ name, nameCollection, section }) {
+  // "Absolut Lemon" is a flavoured spirit, although it reads like a mixed drink.
+  const isBrand = findTerms(name).some((term) => term.kind === 'producer');
+  if (isBrand && nameCollection === 'Cocktails') return false;
+  return section.collections.some((heading) =>
+    COLLECTIONS_LISTED_UNDER[heading]?.includes(nameCollection),
   );
+}
+
+function chooseCollection(drink, neighbors, menuCollection) {
+  const { ownCollection, nameCollection, section } = drink;
+  const isDoubtful =
+    section.isInherited || section.collections.length > 1 || isContradicted(section, neighbors);
+  const headingWeight = isDoubtful ? WEIGHTS.doubtfulHeading : WEIGHTS.heading;
+  const voters = neighbors.filter((neighbor) => neighbor.ownCollection);
   return findWinner([
-    [ownCollection, WEIGHTS.ownText],
-    [isListedUnderHeading && nameCollection, WEIGHTS.nameListedUnderHeading],
+    [
+      ownCollection,
+      ownCollection === nameCollection ? WEIGHTS.nameAndDetails : WEIGHTS.detailsAlone,
+    ],
+    [isListedUnderOtherHeading(drink) && nameCollection, WEIGHTS.nameListedUnderHeading],
     ...section.collections.map((collection) => [collection, headingWeight]),
-    ...neighborCollections.map((collection) => [
-      collection,
-      WEIGHTS.allNeighbors / neighborCollections.length,
-    ]),
+    ...voters.map((voter) => [voter.ownCollection, WEIGHTS.allNeighbors / voters.length]),
     [menuCollection ?? 'Other', WEIGHTS.wholeMenu],
   ]);
 }
 
 /** Returns `entries` with `collection`, which is Other where nothing suggests a better one. */
 function addCollections(entries) {
-  const drinks = entries.map((entry) => ({ ...entry, ownCollection: inferCollection(entry) }));
+  const drinks = entries.map((entry) => {
+    const nameCollection = inferCollection({ name: entry.name });
+    const hasDetails = entry.description || entry.producer;
+    return {
+      ...entry,
+      nameCollection,
+      ownCollection: hasDetails ? inferCollection(entry) : nameCollection,
+    };
+  });
   const menuCollection = findWinner(drinks.map((drink) => [drink.ownCollection, 1]));
   return drinks.map((drink, index) => ({
     ...drink,

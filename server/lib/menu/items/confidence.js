@@ -15,7 +15,7 @@ const TEXT_WEIGHTS = {
   describesAlcohol: 1,
   hasAbv: 4,
   hasVolume: 1.5,
-  hasPrintedStyle: 2,
+  hasPrintedStyle: 3,
   hasCompany: 2,
   describesFood: -2.5,
   hasFoodModifier: -2.5,

@@ -4,13 +4,20 @@ const { distance } = require('fastest-levenshtein');
 const drinkSections = require('./data/drinkSections.json');
 const otherSections = require('./data/otherSections.json');
 const { headingModifiers } = require('./data/words.json');
-const { CONNECTORS, createVocabulary, listPhraseKeys, splitWords } = require('./vocabulary');
+const {
+  CONNECTORS,
+  createVocabulary,
+  findTerms,
+  listPhraseKeys,
+  splitWords,
+} = require('./vocabulary');
 
 const MAX_HEADING_LENGTH = 60;
 const MAX_PART_LENGTH = 22;
 const MIN_MISREAD_LENGTH = 8;
-// A shorter part is accepted only as a whole word: "Vine" is not "vin" + "e".
-const MIN_COMPOUND_PART_LENGTH = 3;
+// A short part is accepted only as a whole word: "Vine" is not "vin" + "e".
+const SHORT_PART_PATTERN = /^[a-z]{1,2}$/;
+const NOUN_SEPARATOR_PATTERN = /[&+,/・]/;
 
 function buildParts(phrasesByLanguage, part) {
   return listPhraseKeys(phrasesByLanguage).map((key) => [key, part]);
@@ -33,7 +40,7 @@ const SECTION_KEYS = [...PARTS_BY_KEY.keys()].filter((key) => PARTS_BY_KEY.get(k
 const SECTION_WORDS = createVocabulary(SECTION_KEYS);
 const LONG_SECTION_KEYS = SECTION_KEYS.filter((key) => key.length >= MIN_MISREAD_LENGTH);
 
-/** Returns the fewest known parts that spell `words`, wherever their spaces are, or undefined. */
+/** Returns the known parts that spell `words`, wherever their spaces are, or undefined. */
 function splitIntoParts(words) {
   const key = words.map((word) => word.key).join('');
   const wordKeys = new Set(words.map((word) => word.key));
@@ -43,10 +50,7 @@ function splitIntoParts(words) {
       if (!partsByEnd[start]) continue;
       const partKey = key.slice(start, end);
       const part = PARTS_BY_KEY.get(partKey);
-      const isAccidental =
-        /^[a-z]+$/.test(partKey) &&
-        partKey.length < MIN_COMPOUND_PART_LENGTH &&
-        !wordKeys.has(partKey);
+      const isAccidental = SHORT_PART_PATTERN.test(partKey) && !wordKeys.has(partKey);
       if (part && !isAccidental) partsByEnd[end] ??= [...partsByEnd[start], part];
     }
   }
@@ -70,20 +74,28 @@ function findDrinkWords(text) {
     .filter(({ kind }) => kind === 'drinks');
 }
 
-function getCertainty(parts, sectionParts) {
-  if (!parts)
-    return sectionParts.some((part) => part.isTitle && part.kind === 'drinks')
-      ? 'titled'
-      : 'partial';
-  const isCategory =
-    parts.some((part) => part.isTitle) || parts.every((part) => part.kind || part.isConnector);
-  return isCategory ? 'category' : 'generic';
+function getCertainty(text, allParts, namingParts) {
+  const hasTitle = namingParts.some((part) => part.isTitle);
+  if (!allParts) return hasTitle && namingParts[0].kind === 'drinks' ? 'titled' : 'partial';
+  // "Beer & Wine" lists nouns, whereas "Coffee Liqueur" compounds them.
+  const isNounList =
+    allParts.every((part) => part.kind || part.isConnector) &&
+    (allParts.length === 1 ||
+      NOUN_SEPARATOR_PATTERN.test(text) ||
+      allParts.some((part) => part.isConnector));
+  return hasTitle || isNounList ? 'category' : 'generic';
+}
+
+/** "Irish Breakfast" is a tea, although its words would head a food section. */
+function isKnownDrink(text) {
+  const [term] = findTerms(text);
+  return term?.isExact && !term.isAmbiguous && term.start === 0 && term.end === text.length;
 }
 
 /**
  * Returns `{ kind, collections, certainty }` if `text` names a section, otherwise null. `kind` is
- * drinks, food or extras. `certainty` is 'category' ("Our Teas"), 'generic' ("Green Tea", which
- * may be a drink) or 'partial' ("Teas from Ann's Garden").
+ * drinks, food or extras. `certainty` is 'category' ("Our Teas"), 'generic' ("Green Tea", which may
+ * be a drink), 'titled' ("Teas from Ann's Garden") or 'partial' ("Ann's Tea").
  */
 function parseHeading(text) {
   if (text.length > MAX_HEADING_LENGTH) return null;
@@ -93,12 +105,16 @@ function parseHeading(text) {
     SECTION_WORDS.findPhrases(text).map(({ key }) => PARTS_BY_KEY.get(key));
   if (sectionParts.length === 0) return null;
 
-  const hasDrinks = sectionParts.some((part) => part.kind === 'drinks');
-  const endsInExtras = sectionParts.at(-1).kind === 'extras';
+  // "Coffee & Cakes" lists drinks, and "Coffee Syrups" does not.
+  const lastKind = sectionParts.at(-1).kind;
+  const hasDrinks = lastKind !== 'extras' && sectionParts.some((part) => part.kind === 'drinks');
+  if (!hasDrinks && isKnownDrink(text)) return null;
+  const kind = hasDrinks ? 'drinks' : lastKind;
+  const namingParts = sectionParts.filter((part) => part.kind === kind);
   return {
-    kind: hasDrinks && !endsInExtras ? 'drinks' : sectionParts.at(-1).kind,
-    collections: [...new Set(sectionParts.flatMap((part) => part.collections))],
-    certainty: getCertainty(allParts, sectionParts),
+    kind,
+    collections: [...new Set(namingParts.flatMap((part) => part.collections))],
+    certainty: getCertainty(text, allParts, namingParts),
   };
 }
 

@@ -61,6 +61,20 @@ describe('collections', () => {
   });
 });
 
+describe('drinks that are worded like a heading', () => {
+  for (const name of [
+    'Irish Breakfast',
+    'Breakfast Tea',
+    'Green Tea',
+    'Coffee Liqueur',
+    'House Red',
+  ]) {
+    test(name, () => {
+      assert.ok(name in parseCollections('Drinks', 'Sencha', name, 'Espresso'));
+    });
+  }
+});
+
 describe('lines that are dropped from a drinks section', () => {
   const LINES = [
     'Beer Can Chicken 16',

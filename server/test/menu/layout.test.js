@@ -55,6 +55,17 @@ test('a centred heading applies to the short names on both sides below it', () =
   });
 });
 
+test('a heading in the margin applies to the names beside it', () => {
+  const drawing = `
+    BEERS       Night Ferry      5.50
+                Slow Sunday      6.00
+
+    WINES       Stone Ridge      7.00
+                Iron Gate        8.00`;
+  const collections = parseField('collection', drawing);
+  assert.deepEqual([collections['Night Ferry'], collections['Stone Ridge']], ['Beer', 'Wine']);
+});
+
 test('prices may be on the left in every column', () => {
   const drawing = `
     3.00   Espresso        6.00   Pilsner
@@ -96,6 +107,17 @@ test('the columns of a table describe one drink per row', () => {
     'Static Bloom': 'Seawall',
     'Slow Sunday': 'Northgate',
   });
+});
+
+test('a grid of names with prices below them is not a table', () => {
+  const drawing = `
+    Honey Latte      Cortado
+    4.50             3.50
+    Maple Mocha      Espresso
+    5.00             3.00
+    Rose Latte       Americano
+    5.50             4.00`;
+  assert.equal(parseField('price', drawing).Espresso, 3);
 });
 
 test('two lists without prices are not a table', () => {

@@ -136,6 +136,21 @@ describe('lists in running text', () => {
   });
 });
 
+describe('variants of a brand', () => {
+  const EXPECTED_NAMES = ['Glenfiddich 12 Year', 'Glenfiddich 15 Year'];
+
+  test('listed under the brand', () => {
+    assert.deepEqual(parseNames('Glenfiddich', '12 Year $11', '15 Year $14'), EXPECTED_NAMES);
+  });
+
+  test('after a dash', () => {
+    assert.deepEqual(
+      parseNames('Glenfiddich - 12 Year $11', 'Glenfiddich - 15 Year $14'),
+      EXPECTED_NAMES,
+    );
+  });
+});
+
 describe('other scripts', () => {
   const MENUS = [
     ['Пиво', 'Жигулёвское', '250 ₽', 'Beer'],

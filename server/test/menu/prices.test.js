@@ -55,6 +55,13 @@ describe('numbers in names', () => {
     });
   });
 
+  test('the age of an unknown whisky is not a price', () => {
+    assert.deepEqual(parsePrices('Whisky', 'Glen Corrie 12', 'Ben Arrow 18'), {
+      'Glen Corrie 12': null,
+      'Ben Arrow 18': null,
+    });
+  });
+
   test('the number after an age is the price', () => {
     assert.deepEqual(parsePrices('Lagavulin 16 18', 'Jameson 7'), {
       'Lagavulin 16': 18,

@@ -1,7 +1,7 @@
 // Lists the short phrases beside and below a name that may be its producer or its style.
-const { findTerms } = require('../vocabulary');
 const { classifyDetail } = require('../lines/details');
 const { getLetterCase, isProse } = require('../lines/wording');
+const { findTerms } = require('../vocabulary');
 
 const MAX_DETAIL_LINES = 2;
 // Without an ABV, a line with this many parts lists ingredients: "Gin • Campari • Vermouth".

@@ -1,6 +1,6 @@
 // Assigns the texts of an entry to fields: name, producer, style and description, as printed.
-const { findTerms } = require('../vocabulary');
 const { computeFraction } = require('../../text/statistics');
+const { findTerms } = require('../vocabulary');
 const { listDetails } = require('./details');
 
 const MAX_DESCRIPTION_LINES = 6;

@@ -1,8 +1,9 @@
 // Turns the rows of a layout into lines: text split from its quantities, with its wording measured.
-const { createItemNumberResolver, createPriceResolver } = require('./bareNumbers');
+const { createPriceResolver } = require('./barePrices');
 const { describeLine } = require('./describeLine');
 const { createTranslationRemover, foldQuantityLines } = require('./folding');
 const { expandInlineLists } = require('./inlineLists');
+const { createItemNumberResolver } = require('./itemNumbers');
 const { parseRow } = require('./parseRow');
 const { completeVariants } = require('./variants');
 

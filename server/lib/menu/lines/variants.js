@@ -7,11 +7,13 @@ const AGE_PATTERN = /^\d\d? ?(?:years?|yrs?|y\.?o|años|ans|anni|jahre)\b/i;
 
 const hasPrice = (line) => (line.price ?? line.foldedPrice) !== null;
 
-function isVariant(line) {
-  const [text] = line.texts;
+/** Returns whether `text` only tells apart the products of a brand. */
+function isVariant(text) {
   const hasOnlyVariantWords = listUncoveredWords(text, VARIANTS.findPhrases(text)).length === 0;
-  return hasPrice(line) && (hasOnlyVariantWords || AGE_PATTERN.test(text));
+  return hasOnlyVariantWords || AGE_PATTERN.test(text);
 }
+
+const isVariantLine = (line) => hasPrice(line) && isVariant(line.texts[0]);
 
 function mayBeBrand(line) {
   const [text] = line.texts;
@@ -22,14 +24,14 @@ function mayBeBrand(line) {
 function completeVariants(lines) {
   let brandLine = null;
   return lines.flatMap((line, index) => {
-    if (brandLine && isVariant(line)) {
+    if (brandLine && isVariantLine(line)) {
       const texts = line.texts.with(0, `${brandLine.texts[0]} ${line.texts[0]}`);
-      return [{ ...line, texts, isTabular: true }];
+      return [{ ...line, texts }];
     }
     const next = lines[index + 1];
-    brandLine = next && mayBeBrand(line) && isVariant(next) ? line : null;
+    brandLine = next && mayBeBrand(line) && isVariantLine(next) ? line : null;
     return brandLine ? [] : [line];
   });
 }
 
-module.exports = { completeVariants };
+module.exports = { completeVariants, isVariant };

@@ -31,17 +31,19 @@ function getLetterCase(text) {
 function isProse(text) {
   const wordCount = countMatches(text, CASED_WORD_PATTERN);
   const separatorCount = countMatches(text, LIST_SEPARATOR_PATTERN);
-  if (wordCount > MAX_NAME_WORDS || text.length > 2 * MAX_USUAL_NAME_LENGTH || separatorCount >= 2)
-    return true;
+  const isTooLong = wordCount > MAX_NAME_WORDS || text.length > 2 * MAX_USUAL_NAME_LENGTH;
+  if (isTooLong || separatorCount >= 2) return true;
+
+  const hasTastingWord = TASTING_WORDS.occursIn(text);
   const hints = [
     separatorCount > 0,
     text.length > MAX_USUAL_NAME_LENGTH,
     /\p{L}{3}[.!]$/u.test(text),
-    TASTING_WORDS.occursIn(text),
+    hasTastingWord,
   ];
   if (hints.filter(Boolean).length >= 2) return true;
   if (!['sentence', 'lower'].includes(getLetterCase(text))) return false;
-  return wordCount >= MIN_SENTENCE_WORDS || separatorCount > 0 || TASTING_WORDS.occursIn(text);
+  return wordCount >= MIN_SENTENCE_WORDS || separatorCount > 0 || hasTastingWord;
 }
 
 /** Returns whether `text` stops in the middle of a phrase: "Blanc de", "Gin &", "lime,". */

@@ -24,6 +24,13 @@ function pricesTheListBelow({ line, next, profile }) {
   );
 }
 
+/** "Chardonnay" without a price, over priced names. */
+function precedesPricedList({ line, next, afterNext }) {
+  if (!next || hasPrice(line) || !hasOwnPrice(next) || next.isProse) return false;
+  const isWrappedName = next.mayBeWrapped && afterNext && !hasOwnPrice(afterNext);
+  return hasHeadingWords(line) && !isWrappedName;
+}
+
 function resemblesNextLine({ line, next }) {
   if (!next || isCategory(line) || hasPrice(next) || next.isTabular) return false;
   return !isLarger(line, next) && isSameCase(line, next);
@@ -83,16 +90,7 @@ const HEADING_CUES = {
   hasItemFields: [-3, ({ line }) => hasAbv(line) || (line.isTabular && !isCategory(line))],
   hasListMarker: [-1.5, ({ line }) => line.hasListMarker && !isCategory(line)],
   pricesTheListBelow: [4, pricesTheListBelow],
-  precedesPricedList: [
-    1.5,
-    ({ line, next, afterNext }) =>
-      hasHeadingWords(line) &&
-      !hasPrice(line) &&
-      next &&
-      hasOwnPrice(next) &&
-      !next.isProse &&
-      !(next.mayBeWrapped && afterNext && !hasOwnPrice(afterNext)),
-  ],
+  precedesPricedList: [1.5, precedesPricedList],
 };
 
 const NOTE_CUES = {

@@ -1,4 +1,5 @@
 // The cues for the lines that name a drink: the name, its second line, and a producer above it.
+const { isGrouped, repeatsAbv, repeatsPrice } = require('./descriptionCues');
 const {
   FONT_RATIOS,
   hasAbv,
@@ -13,7 +14,6 @@ const {
   isTight,
   isWider,
 } = require('./lineTraits');
-const { isGrouped, repeatsAbv, repeatsPrice } = require('./descriptionCues');
 
 const startsGroup = ({ line, next }) => next && isWider(line.gapAbove, next.gapAbove);
 

@@ -1,7 +1,8 @@
-// Decides which unmarked numbers are prices or item numbers, and which belong to a name.
+// Decides which unmarked numbers are prices, and which belong to a name.
 // "Mojito 12" and "Macallan 12" look alike, so the decision rests on the whole menu.
-const { findTerms } = require('../vocabulary');
 const { computeFraction, computeMedian } = require('../../text/statistics');
+const { parseHeading } = require('../headings');
+const { findTerms } = require('../vocabulary');
 const { parseAmounts } = require('./prices');
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d)?`;
@@ -9,7 +10,6 @@ const TRAILING_NUMBERS_PATTERN = new RegExp(
   String.raw`(?<!\b(?:no|nr|(?<!small )batch|bin|vol|series)\.?|[#°º])(?:[ -]|(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
   'iu',
 );
-const LEADING_NUMBER_PATTERN = /^[A-Z]?(\d{1,4})\.?(?: +(?=\D)|$)/;
 const LIST_SEPARATOR_PATTERN = /[,|•·]/;
 const COMMON_AGES = new Set([3, 5, 7, 8, 10, 12, 14, 15, 16, 17, 18, 21, 23, 25, 30, 40]);
 const AGED_COLLECTIONS = ['Whisky', 'Spirits'];
@@ -17,14 +17,13 @@ const YEAR_RANGE = { min: 1500, max: 2049 };
 const GLASSES_PER_BOTTLE = { min: 2.5, max: 6 };
 const MIN_PRICED_FRACTION = 0.2;
 const MAX_PRICE_RATIO = 6;
-const MIN_NUMBERED_FRACTION = 0.25;
-const MIN_NUMBERED_COUNT = 3;
+const MIN_NON_AGE_FRACTION = 0.4;
 
 function isYear(amount) {
   return amount >= YEAR_RANGE.min && amount <= YEAR_RANGE.max && amount % 50 !== 0;
 }
 
-/** Returns `{ text, amount, mayBeAge }`, where `text` precedes the last number, or null. */
+/** Returns the `amount` that ends `text`, the `text` before it and hints to its meaning, or null. */
 function findTrailingNumber(text = '') {
   const match = TRAILING_NUMBERS_PATTERN.exec(text);
   if (!match) return null;
@@ -62,6 +61,19 @@ function resolveGlassPrice(line) {
     : line;
 }
 
+/** Returns a predicate for the `candidates` whose number is an age. */
+function createAgeTest(candidates, lines) {
+  // A second number, or one that is no usual age, shows that the last numbers are prices.
+  const isNoAge = ({ mayBeAge, text }) => !mayBeAge || /\d/.test(text);
+  const agedDrinks = candidates.filter(({ isAgedDrink }) => isAgedDrink);
+  if (computeFraction(agedDrinks, isNoAge) >= MIN_NON_AGE_FRACTION) return () => false;
+
+  const isWhiskyList = parseHeading(lines[0]?.texts[0] ?? '')?.collections.includes('Whisky');
+  const isAgeList =
+    agedDrinks.length > candidates.length / 2 || (isWhiskyList && !candidates.some(isNoAge));
+  return ({ isAgedDrink, mayBeAge }) => isAgedDrink || (isAgeList && mayBeAge);
+}
+
 /** Returns a function that moves a line's last number into its `price`, where `lines` support it. */
 function createPriceResolver(lines) {
   const candidatesByLine = new Map(
@@ -77,40 +89,18 @@ function createPriceResolver(lines) {
   ];
   const typicalPrice = computeMedian(amounts);
 
-  // Aged drinks carry prices if one shows two numbers, or if their numbers are mostly no ages.
-  const agedCandidates = candidates.filter(({ isAgedDrink }) => isAgedDrink);
-  const areAgedDrinksPriced =
-    computeFraction(agedCandidates, ({ mayBeAge, text }) => !mayBeAge || /\d/.test(text)) >= 0.4;
-  const isAgeList = !areAgedDrinksPriced && agedCandidates.length > candidates.length / 2;
+  const isAge = createAgeTest(candidates, lines);
+  const isUsualNotation = candidates.length > amounts.length / 2;
   const hasBarePrices = amounts.length >= MIN_PRICED_FRACTION * lines.length;
 
   return (line) => {
     const candidate = candidatesByLine.get(line);
     if (!candidate || !hasBarePrices) return resolveGlassPrice(line);
-    const { amount, isAgedDrink, mayBeAge } = candidate;
-    const isAge = isAgedDrink ? !areAgedDrinksPriced : isAgeList && mayBeAge;
+    const { amount } = candidate;
     const isOutlier = Math.max(amount / typicalPrice, typicalPrice / amount) > MAX_PRICE_RATIO;
-    const isUsualNotation = candidates.length > amounts.length / 2;
-    return isAge || (isOutlier && !isUsualNotation) ? line : applyTrailingPrice(line, candidate);
+    const isPartOfName = isAge(candidate) || (isOutlier && !isUsualNotation);
+    return isPartOfName ? line : applyTrailingPrice(line, candidate);
   };
 }
 
-/** Returns a function that removes a line's leading number, if `lines` are a numbered list. */
-function createItemNumberResolver(lines) {
-  const isNumbered = (line) =>
-    LEADING_NUMBER_PATTERN.test(line.texts[0]) && /\D/.test(line.texts.join());
-  const numbers = lines
-    .filter(isNumbered)
-    .map((line) => Number(LEADING_NUMBER_PATTERN.exec(line.texts[0])[1]));
-  const isNumberedList =
-    numbers.length >= Math.max(MIN_NUMBERED_COUNT, MIN_NUMBERED_FRACTION * lines.length) &&
-    numbers.some((number, index) => number + 1 === numbers[index + 1]);
-
-  return (line) => {
-    if (!isNumberedList || !isNumbered(line)) return line;
-    const text = line.texts[0].replace(LEADING_NUMBER_PATTERN, '');
-    return { ...line, texts: line.texts.with(0, text).filter(Boolean), hasListMarker: true };
-  };
-}
-
-module.exports = { createItemNumberResolver, createPriceResolver };
+module.exports = { createPriceResolver };

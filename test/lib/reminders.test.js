@@ -47,6 +47,12 @@ describe('planReminders', () => {
     ).toEqual([]);
   });
 
+  test('an imported tasting without a date has no reminder', () => {
+    const { drinks, tastings } = buildDiary({ drinks: [{ name: 'A', tastings: [{}] }], now: NOW });
+    const diary = { drinks, tastings: [{ ...tastings[0], isUndated: true }], wishlist: [] };
+    expect(planReminders({ diary, settings: SETTINGS, now: NOW })).toEqual([]);
+  });
+
   test('a wishlist item is due 14 days after it was added', () => {
     expect(listDates(buildPlan({ wishlist: [{ name: 'Barolo' }] }))).toEqual([
       new Date('2026-06-24T21:00:00+02:00'),

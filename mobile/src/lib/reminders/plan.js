@@ -18,7 +18,10 @@ const RATE_LOOKBACK_DAYS = 3;
 function planRateReminders({ tastings, drinks }, now) {
   const cutoff = subDays(now, RATE_LOOKBACK_DAYS);
   const recentCount = findPartitionIndex(tastings, ({ tastedAt }) => Date.parse(tastedAt) > cutoff);
-  const unratedTastings = tastings.slice(0, recentCount).filter(({ rating }) => rating === null);
+  // An imported row without a date only appears to be recent.
+  const unratedTastings = tastings
+    .slice(0, recentCount)
+    .filter(({ rating, isUndated }) => rating === null && !isUndated);
 
   return [...groupBy(unratedTastings, getTastingDay)].map(([day, dayTastings]) => {
     const id = `rate:${day}`;

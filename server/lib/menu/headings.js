@@ -75,8 +75,9 @@ function findDrinkWords(text) {
 }
 
 function getCertainty(text, allParts, namingParts) {
-  const hasTitle = namingParts.some((part) => part.isTitle);
-  if (!allParts) return hasTitle && namingParts[0].kind === 'drinks' ? 'titled' : 'partial';
+  // A food title with a modifier may name a drink: "Irish Breakfast".
+  const hasTitle = namingParts.some((part) => part.isTitle && part.kind === 'drinks');
+  if (!allParts) return hasTitle ? 'titled' : 'partial';
   // "Beer & Wine" lists nouns, whereas "Coffee Liqueur" compounds them.
   const isNounList =
     allParts.every((part) => part.kind || part.isConnector) &&
@@ -86,7 +87,7 @@ function getCertainty(text, allParts, namingParts) {
   return hasTitle || isNounList ? 'category' : 'generic';
 }
 
-/** "Irish Breakfast" is a tea, although its words would head a food section. */
+/** "English Breakfast" is a tea, although it has the title of a food section. */
 function isKnownDrink(text) {
   const [term] = findTerms(text);
   return term?.isExact && !term.isAmbiguous && term.start === 0 && term.end === text.length;

@@ -80,6 +80,7 @@ const addPluralKeys = (keys) => keys.flatMap((key) => [key, `${key}s`]);
 module.exports = {
   COMPANIES: createVocabulary(listPhraseKeys(wordLists.companies)),
   CONNECTORS: createVocabulary(listPhraseKeys(wordLists.connectors)),
+  COOKING_PREPOSITIONS: createVocabulary(listPhraseKeys(wordLists.cookingPrepositions)),
   DESSERTS_IN_DRINK_NAMES: createVocabulary(listPhraseKeys(wordLists.dessertsInDrinkNames)),
   EXTRAS: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.extras))),
   FOODS: createVocabulary(addPluralKeys(listPhraseKeys(foodPhrases))),

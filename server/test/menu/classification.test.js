@@ -112,6 +112,8 @@ describe('texts that are refused', () => {
       'Starters\nGarlic bread 5\nMains\nBeer battered fish 15\nBourbon ribs 19\nDesserts\nRum cake 6',
     'dishes that are named after drinks':
       'Beer Can Chicken 16\nCoq au vin 18\nChampagne risotto 17',
+    'unknown dishes that are cooked in a drink': 'Brasato al Barolo 19\nPeras al vino 6',
+    'weights in ounces': 'New York Strip 12oz 32\nThe Tomahawk 32oz 90',
     'a priced list of other things': 'Haircut 25\nBeard trim 12\nShave 18',
     'prose with ambiguous words': 'We went to the port and had a long walk.\nIt was bitter cold.',
     'a heading alone': 'Cocktails',

@@ -3,6 +3,7 @@ const { findDrinkWords } = require('../headings');
 const { isCompany } = require('../lines/details');
 const {
   CONNECTORS,
+  COOKING_PREPOSITIONS,
   DESSERTS_IN_DRINK_NAMES,
   EXTRAS,
   FOODS,
@@ -16,10 +17,22 @@ function findDrinkTerms(text) {
   const nouns = findDrinkWords(text).map(({ collections, start, end }) => ({
     kind: 'collection',
     collection: collections[0] ?? 'Other',
+    isExact: true,
+    isAmbiguous: false,
     start,
     end,
   }));
   return [...findTerms(text).filter((term) => term.collection), ...nouns];
+}
+
+/** Leaves out the wine of "Brasato al Barolo", and places that name dishes as often as drinks. */
+function findNameTerms(name) {
+  const terms = findDrinkTerms(name).filter((term) => term.kind !== 'region' || term.style);
+  const firstStart = Math.min(...terms.map((term) => term.start));
+  const isSauce = COOKING_PREPOSITIONS.findPhrases(name).some(
+    ({ start, end }) => start > 0 && end + 1 === firstStart,
+  );
+  return isSauce ? [] : terms;
 }
 
 /** Returns the food words of `text` that are not part of one of `drinkTerms`. */
@@ -59,7 +72,7 @@ function isFlavorName(food, { collections, isInherited }) {
 /** Returns the facts about `entry` that `addConfidences` weighs. */
 function collectEvidence(entry) {
   const { name, description } = entry;
-  const nameTerms = findDrinkTerms(name);
+  const nameTerms = findNameTerms(name);
   const detailTerms = findDrinkTerms(description);
   const foods = findFoods(name, nameTerms).filter((food) => !isFlavorName(food, entry.section));
   const extras = EXTRAS.findPhrases(name);
@@ -86,7 +99,8 @@ function collectEvidence(entry) {
     describesFood: detailFoodCount > certainDetailTerms.length,
     hasCompany: entry.producer !== null && isCompany(entry.producer),
     hasAbv: entry.abv !== null,
-    hasVolume: entry.hasVolume,
+    // Ounces also weigh steaks.
+    hasVolume: entry.hasVolume && !/\d ?oz/i.test(entry.nameLine.cells.join()),
     hasPrintedStyle: entry.style !== null,
   };
 }

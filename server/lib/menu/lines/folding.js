@@ -57,7 +57,7 @@ function foldQuantityLines(lines) {
   let pendingLines = [];
   for (const line of lines) {
     if (hasText(line)) {
-      const gapAbove = (pendingLines[0] ?? line).gapAbove;
+      const gapAbove = Math.max(line.gapAbove, ...pendingLines.map((pending) => pending.gapAbove));
       textLines.push({ ...line, gapAbove, foldedPrice: null, foldedAbv: null });
       for (const pendingLine of pendingLines) foldInto(textLines.at(-1), pendingLine);
       pendingLines = [];

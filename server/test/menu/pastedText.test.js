@@ -104,6 +104,22 @@ describe('fields', () => {
     assert.deepEqual(names, ['Torpedo', 'King Tide', 'Dog Days']);
   });
 
+  test('a brand that is followed by its owner keeps its name', () => {
+    assert.deepEqual(
+      parseNames('Guinness - Diageo', 'Corona - Grupo Modelo', 'Budweiser - InBev'),
+      ['Guinness', 'Corona', 'Budweiser'],
+    );
+  });
+
+  test('a brand that is followed by a slogan keeps its name', () => {
+    const names = parseNames(
+      'Heineken - Open Your World Lager 5',
+      'Guinness - Good For You Stout 6',
+      'Corona - Beach Lager 5',
+    );
+    assert.deepEqual(names, ['Heineken', 'Guinness', 'Corona']);
+  });
+
   test('the places after a wine become its origin', () => {
     const [{ name, origin }] = parseLines('Finca Alta Malbec, Mendoza, Argentina 9');
     assert.deepEqual({ name, origin }, { name: 'Finca Alta Malbec', origin: 'Mendoza, Argentina' });

@@ -1,9 +1,10 @@
 // Lists the short phrases beside and below a name that may be its producer or its style.
 const { classifyDetail } = require('../lines/details');
 const { getLetterCase, isProse } = require('../lines/wording');
-const { findTerms } = require('../vocabulary');
+const { TASTING_WORDS, findTerms } = require('../vocabulary');
 
 const MAX_DETAIL_LINES = 2;
+const MAX_BEER_ABV = 16;
 // Without an ABV, a line with this many parts lists ingredients: "Gin • Campari • Vermouth".
 const MIN_INGREDIENT_COUNT = 3;
 
@@ -25,7 +26,10 @@ function classifyTableCell(text) {
 }
 
 function classifyPhrase(text) {
-  const isRunningText = /[,+&]/.test(text) || ['lower', 'sentence'].includes(getLetterCase(text));
+  const isRunningText =
+    /[,+&]/.test(text) ||
+    TASTING_WORDS.occursIn(text) ||
+    ['lower', 'sentence'].includes(getLetterCase(text));
   const kind = classifyTableCell(text);
   return isRunningText && !(kind === 'producer' && !text.includes(',')) ? 'prose' : kind;
 }
@@ -45,7 +49,10 @@ function listDetails({ nameLine, details, descriptionLines, abv }) {
     .filter((line, index, lines) => !line.isProse && !lines[index - 1]?.isProse)
     .flatMap((line) => classifyLine([line.name, ...line.details]))
     // Under a beer or a bare grape a proper noun is the producer. Elsewhere it may be a tasting note.
-    .filter(({ kind }) => kind !== 'properNoun' || abv !== null || isWineStyle(nameLine));
+    .filter(
+      ({ kind }) =>
+        kind !== 'properNoun' || (abv !== null && abv <= MAX_BEER_ABV) || isWineStyle(nameLine),
+    );
   return [...detailsBeside, ...detailsBelow];
 }
 

@@ -1,11 +1,11 @@
 // Assigns the texts of an entry to fields: name, producer, style and description, as printed.
-const { computeFraction } = require('../../text/statistics');
+
 const { findTerms } = require('../vocabulary');
 const { listDetails } = require('./details');
 
 const MAX_DESCRIPTION_LINES = 6;
-const MIN_PRODUCER_FIRST_COUNT = 3;
-const MIN_PRODUCER_FIRST_FRACTION = 0.4;
+const MIN_PRODUCER_FIRST_COUNT = 2;
+const MIN_PRODUCER_FIRST_FRACTION = 0.2;
 // Tap list software prints the style after the name, over a line like "5% ABV • 30 IBU • Brewery".
 const TAP_LIST_LINE_PATTERN = /^[\d.]{1,5} ?% ?ABV.{0,12}[•·]/i;
 
@@ -42,23 +42,27 @@ function assignByContent(entry, details, isProducerFirst) {
   return { name: entry.name, producer, style, ...(style ? null : splitTapListName(entry)) };
 }
 
-/** Returns whether the menu prints `Brewery - Beer`, which shows in the producers that it starts with. */
+function startsWithBrewery({ nameLine }, detail) {
+  if (nameLine.isCompany) return true;
+  // A pasted table usually starts with the name, and so does "Peroni - Milan's Own Lager".
+  if ((nameLine.isTabular && !nameLine.isPhotographed) || mentionsStyle(detail.text)) return false;
+  if (nameLine.detailKind !== 'producer') return false;
+  // A brand with a style of its own, such as Guinness, is also the name of its beer.
+  const [{ collection, style }] = findTerms(nameLine.name);
+  return collection === 'Beer' && style === null;
+}
+
+/** Returns whether the menu prints `Brewery - Beer`, judged by the breweries that are recognised. */
 function isProducerFirstMenu(detailsByEntry) {
-  const pairs = [...detailsByEntry].filter(([, [first]]) =>
-    ['properNoun', 'producer'].includes(first?.kind),
+  const pairs = [...detailsByEntry]
+    .map(([entry, [detail]]) => ({ entry, detail }))
+    .filter(({ detail }) => ['properNoun', 'producer'].includes(detail?.kind));
+  const firstCount = pairs.filter(({ entry, detail }) => startsWithBrewery(entry, detail)).length;
+  const secondCount = pairs.filter(({ detail }) => detail.kind === 'producer').length;
+  return (
+    firstCount - secondCount >=
+    Math.max(MIN_PRODUCER_FIRST_COUNT, MIN_PRODUCER_FIRST_FRACTION * pairs.length)
   );
-  if (
-    pairs.length <
-    Math.max(MIN_PRODUCER_FIRST_COUNT, MIN_PRODUCER_FIRST_FRACTION * detailsByEntry.size)
-  )
-    return false;
-  if (pairs.some(([, [first]]) => first.kind === 'producer')) return false;
-  // A brand is also the name of its drink, and a pasted table usually starts with the name.
-  const startsWithProducer = ([{ nameLine }]) =>
-    nameLine.isTabular && !nameLine.isPhotographed
-      ? nameLine.isCompany
-      : nameLine.detailKind === 'producer';
-  return computeFraction(pairs, startsWithProducer) >= MIN_PRODUCER_FIRST_FRACTION;
 }
 
 function buildDescription({ name: firstText, details, descriptionLines }, name) {

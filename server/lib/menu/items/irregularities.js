@@ -8,7 +8,8 @@ const MAX_FONT_RATIO = 1.2;
 const MIN_LEGIBLE_CONFIDENCE = 0.7;
 // In lines of text, beyond the usual gap between entries.
 const ISOLATING_GAP = 1.25;
-const FRAGMENT_PATTERN = /^\P{L}*(?:[a-z]\P{L}*){1,2}$/iu;
+// One or two Latin letters are usually a misread ornament, but "No. 9" is a name.
+const FRAGMENT_PATTERN = /^(?!no\b)\P{L}*(?:[a-z]\P{L}*){1,2}$/iu;
 
 const hasPrice = (entry) => entry.price !== null;
 const hasDetails = (entry) => entry.description !== '';
@@ -47,8 +48,7 @@ function listIrregularities(entries) {
       isSentence: isSentence(entry),
       hasHeadingWords: ['category', 'titled'].includes(nameLine.heading?.certainty),
       isIllegible: nameLine.confidence < MIN_LEGIBLE_CONFIDENCE,
-      isFragment:
-        nameLine.isPhotographed && FRAGMENT_PATTERN.test(name) && nameLine.detailKind === null,
+      isFragment: nameLine.isPhotographed && FRAGMENT_PATTERN.test(name),
     };
   });
 }

@@ -5,12 +5,14 @@ const { classifyDetail } = require('./details');
 
 const AGE_PATTERN = /^\d\d? ?(?:years?|yrs?|y\.?o|años|ans|anni|jahre)\b/i;
 
+const CASK_PATTERN = /^\w+ (?:cask|wood)$/i;
+
 const hasPrice = (line) => (line.price ?? line.foldedPrice) !== null;
 
 /** Returns whether `text` only tells apart the products of a brand. */
 function isVariant(text) {
   const hasOnlyVariantWords = listUncoveredWords(text, VARIANTS.findPhrases(text)).length === 0;
-  return hasOnlyVariantWords || AGE_PATTERN.test(text);
+  return hasOnlyVariantWords || AGE_PATTERN.test(text) || CASK_PATTERN.test(text);
 }
 
 const isVariantLine = (line) => hasPrice(line) && isVariant(line.texts[0]);

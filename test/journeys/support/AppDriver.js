@@ -76,10 +76,11 @@ export class AppDriver {
       await this.getField(label).fill(value);
   }
 
-  async setRating(rating) {
+  async setRating(rating, direction = 'ltr') {
     const slider = this.page.getByRole('slider');
     const { width, height } = await slider.boundingBox();
-    const fraction = (rating - MIN_RATING) / (MAX_RATING - MIN_RATING);
+    const stepsFromLeft = direction === 'rtl' ? MAX_RATING - rating : rating - MIN_RATING;
+    const fraction = stepsFromLeft / (MAX_RATING - MIN_RATING);
     await slider.click({ position: { x: 1 + fraction * (width - 2), y: height / 2 } });
   }
 
@@ -100,9 +101,9 @@ export class AppDriver {
     await this.pressButton('Save');
   }
 
-  async choosePhoto(buffer) {
+  async choosePhoto(buffer, buttonName = 'Choose from gallery') {
     const fileChooser = this.page.waitForEvent('filechooser');
-    await this.pressButton('Choose from gallery');
+    await this.pressButton(buttonName);
     await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   }
 

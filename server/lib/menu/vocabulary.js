@@ -81,7 +81,9 @@ module.exports = {
   COMPANIES: createVocabulary(listPhraseKeys(wordLists.companies)),
   CONNECTORS: createVocabulary(listPhraseKeys(wordLists.connectors)),
   COOKING_PREPOSITIONS: createVocabulary(listPhraseKeys(wordLists.cookingPrepositions)),
-  DESSERTS_IN_DRINK_NAMES: createVocabulary(listPhraseKeys(wordLists.dessertsInDrinkNames)),
+  DESSERTS_IN_DRINK_NAMES: createVocabulary(
+    addPluralKeys(listPhraseKeys(wordLists.dessertsInDrinkNames)),
+  ),
   EXTRAS: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.extras))),
   FOODS: createVocabulary(addPluralKeys(listPhraseKeys(foodPhrases))),
   NOTICES: createVocabulary(addPluralKeys(listPhraseKeys(wordLists.notices))),
@@ -90,6 +92,7 @@ module.exports = {
   STYLE_QUALIFIERS: createVocabulary(listPhraseKeys(wordLists.styleQualifiers)),
   TASTING_WORDS: createVocabulary(listPhraseKeys(wordLists.tastingWords)),
   VARIANTS: createVocabulary(listPhraseKeys(wordLists.variants)),
+  WINE_COLORS: createVocabulary(listPhraseKeys(wordLists.wineColors)),
   createVocabulary,
   findTerms,
   listPhraseKeys,

@@ -15,6 +15,7 @@ describe('headings give an unknown name its collection', () => {
       'Vinos Tintos / Red Wines',
       'Offene Weißweine',
       'Bollicine',
+      'Red',
     ],
     Beer: ['On Tap', 'Flaschenbiere', 'Birre alla spina', 'Cervejas', 'Bieren van de tap'],
     Cocktails: ['SIGNATURECOCKTAILS', 'C O C K T A I L S', 'Cocktaiis', 'Cócteles de autor'],

@@ -1,6 +1,6 @@
 // Works out what a heading says about the entries under it.
 const { findDrinkWords } = require('../headings');
-const { FOODS, findTerms } = require('../vocabulary');
+const { FOODS, WINE_COLORS, findTerms } = require('../vocabulary');
 
 /** The section of entries that have no heading above them. */
 const UNTITLED_SECTION = {
@@ -19,6 +19,12 @@ function listNamedCollections(line) {
   return [...new Set(terms.map((term) => term.collection))];
 }
 
+/** "White" alone means wine, except among teas and spirits, which also come in colours. */
+function isWineColor(line, outerSection) {
+  const hasOwnColors = outerSection.collections.some((name) => ['Tea', 'Spirits'].includes(name));
+  return WINE_COLORS.hasPhrase(line.name) && !hasOwnColors;
+}
+
 /**
  * Returns `{ title, kind, collections, price, isInherited }` for the heading `line`. A heading that
  * names no kind of section ("Light & Crisp") inherits from `outerSection` if that lists drinks.
@@ -30,7 +36,7 @@ function openSection(line, outerSection) {
   }
   if (FOODS.occursIn(line.name)) return { ...section, kind: 'food' };
 
-  const collections = listNamedCollections(line);
+  const collections = isWineColor(line, outerSection) ? ['Wine'] : listNamedCollections(line);
   if (collections.length > 0) return { ...section, kind: 'drinks', collections };
   if (outerSection.kind !== 'drinks') return section;
   return { ...section, kind: 'drinks', collections: outerSection.collections, isInherited: true };

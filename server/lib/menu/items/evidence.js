@@ -63,9 +63,10 @@ function isDrinkWithAddition(name, [addition], drinkTerms) {
   return drinkTerms.some((term) => CONNECTORS.occursIn(name.slice(term.end, addition.start)));
 }
 
-/** Cocktails and beers are often named after desserts: "Apple Pie". */
+/** Cocktails, beers and milkshakes are often named after desserts: "Apple Pie". */
 function isFlavorName(food, { collections, isInherited }) {
-  const hasInventedNames = !isInherited && ['Cocktails', 'Beer'].includes(collections.join());
+  const hasInventedNames =
+    !isInherited && ['Cocktails', 'Beer', 'Other'].includes(collections.join());
   return hasInventedNames && DESSERTS_IN_DRINK_NAMES.keys.has(food.key);
 }
 

@@ -26,7 +26,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: Object.fromEntries(['en'].map((tag) => [tag, buildPermissionPrompts(tag)])),
+  locales: Object.fromEntries(LANGUAGES.map((tag) => [tag, buildPermissionPrompts(tag)])),
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: '1',

@@ -8,6 +8,10 @@ export function getCollectionName(collection, t) {
   return collection.builtIn ? t(`collectionNames.${collection.id}`) : collection.name;
 }
 
+export function buildCurrencyOption(code, t) {
+  return { value: code, label: t(`currencies.${code}`), hint: code };
+}
+
 /** `errorKey` is the message of a form schema's issue. */
 export function describeValidationError(errorKey, t) {
   return t(errorKey, {

@@ -52,7 +52,7 @@ const EVENT_PROPERTIES = {
   backup_created: {},
   backup_restored: {},
   csv_exported: {},
-  storage_failed: { operation: z.enum(['read', 'write']) },
+  save_failed: {},
   crash: {
     errorClass: z.enum(ERROR_CLASSES),
     isFatal: z.boolean(),

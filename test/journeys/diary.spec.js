@@ -71,8 +71,9 @@ test.describe("on a drink's screen", () => {
     await app.pressButton('Add tasting');
     await app.pressButton(/, \d{4}$/);
     await page.locator('input[type=date]').fill('2999-01-01');
+    await page.setViewportSize({ width: 320, height: 480 });
     await app.pressButton('Save');
-    await expect(app.getText('The date and time can’t be in the future.')).toBeVisible();
+    await expect(app.getText('The date and time can’t be in the future.')).toBeInViewport();
   });
 
   test('deleting the drink asks first', async ({ app }) => {
@@ -99,6 +100,25 @@ test('typed text is not discarded without a question', async ({ app }) => {
   await expect(app.getField('Name')).toHaveValue('Harbor IPA');
 });
 
+test('a collection created from the editor is chosen', async ({ app }) => {
+  await app.openWithDiary();
+  await app.openAddAction('Enter manually');
+  await app.pressButton('New collection');
+  await app.fillFields({ Name: 'Cider' });
+  await app.pressButton('Save');
+  await expect(app.getByRole('radio', 'Cider')).toBeChecked();
+});
+
+test('dragging a sheet down dismisses it', async ({ app, page }) => {
+  await app.openWithDiary();
+  await app.pressButton('Add');
+  await app.getByRole('heading', 'Add a drink').hover();
+  await page.mouse.down();
+  await page.mouse.move(100, page.viewportSize().height - 1, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('the Favourites chip shows starred drinks only', async ({ app }) => {
   await app.openWithDiary({ drinks: [HARBOR_IPA, { name: 'Low Tide' }] });
   await app.getByRole('checkbox', 'Favourite: Low Tide').click();
@@ -116,6 +136,14 @@ test.describe('a drink saved as Crème de Mûre', () => {
   test('is found by searching for creme de mure', async ({ app, page }) => {
     await page.getByRole('searchbox').fill('creme de mure');
     await expect(app.getText(/Harbor IPA|Crème de Mûre/)).toHaveText(['Crème de Mûre']);
+  });
+
+  test('is named before another drink is renamed to it', async ({ app }) => {
+    await app.pressButton(/^Harbor IPA/);
+    await app.pressButton('Edit drink');
+    await app.fillFields({ Name: 'creme de mure' });
+    await app.pressButton('Save');
+    await expect(app.getDialog()).toContainText('“Crème de Mûre” is already in your library');
   });
 
   test('is offered instead of a duplicate', async ({ app }) => {

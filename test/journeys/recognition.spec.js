@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { renderDrinksMenuPhoto, renderFoodMenuPhoto, renderLabelPhoto } from './support/photos';
-import { completeOnboarding, pickFromPastedMenu, pickFromPhoto } from './support/steps';
+import { completeOnboarding, pickFromPastedMenu } from './support/steps';
 
 test('a new user logs three drinks and gets a pick from a menu photo that names one', async ({
   app,
@@ -19,7 +19,7 @@ test('a new user logs three drinks and gets a pick from a menu photo that names 
   await page.reload();
   await expect(app.getText('3 drinks')).toBeVisible();
 
-  await pickFromPhoto(app, await renderDrinksMenuPhoto());
+  await app.submitMenuPhoto(await renderDrinksMenuPhoto());
   await expect(app.getByRole('group', 'Midnight Oat Stout')).toContainText(
     /YOUR PICK.*Coal Harbour, which you rated 9/,
   );
@@ -51,7 +51,7 @@ test('a camera shot without a label opens a blank editor that keeps the photo', 
 
 test('a food menu is refused', async ({ app }) => {
   await app.openWithDiary();
-  await pickFromPhoto(app, await renderFoodMenuPhoto());
+  await app.submitMenuPhoto(await renderFoodMenuPhoto());
   await expect(app.getText("Couldn't read a drinks menu — try a clearer photo.")).toBeVisible();
 });
 
@@ -75,7 +75,7 @@ test.describe('without a connection', () => {
     context,
     page,
   }) => {
-    await pickFromPhoto(app, await renderDrinksMenuPhoto());
+    await app.submitMenuPhoto(await renderDrinksMenuPhoto());
     await expect(app.getByRole('button', 'Try again')).toBeVisible();
     await context.setOffline(false);
     await page.reload();

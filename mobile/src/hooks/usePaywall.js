@@ -1,22 +1,17 @@
 // Interrupts an action with the Paywall, and lets it carry on afterwards.
-import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import { DrinkLimitError } from '../lib/errors';
 import { selectHasPremium, selectRemainingUses } from '../store/selectors/device';
+import useScreenVisit from './useScreenVisit';
 
 export default function usePaywall() {
-  const navigation = useNavigation();
+  const visitScreen = useScreenVisit();
   const store = useStore();
 
   /** Resolves, once the calling screen has focus again, with whether the user has Premium. */
-  function showPaywall(trigger) {
-    return new Promise((resolve) => {
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        resolve(selectHasPremium(store.getState(), new Date()));
-      });
-      navigation.navigate('Paywall', { trigger });
-    });
+  async function showPaywall(trigger) {
+    await visitScreen('Paywall', { trigger });
+    return selectHasPremium(store.getState(), new Date());
   }
 
   /** `quota` is "scans" or "picks". Resolves with whether a request may be sent. */

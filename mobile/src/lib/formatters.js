@@ -3,6 +3,9 @@ import { convertToMajorUnits, CURRENCIES } from './currencies';
 import { getWallClockText } from './dates';
 import { normalizeDigits } from './numberInput';
 
+// A menu price has no currency sign, so a small one keeps its decimals to not look like a rating.
+const MIN_WHOLE_MENU_PRICE = 100;
+
 // Intl constructors are slow on Hermes, so each format is built on first use.
 function createLazyFormatter(buildFormat) {
   let format;
@@ -58,7 +61,10 @@ export function createFormatters(regionTag) {
     groupSeparator: normalizeDigits(formatNumber(100_000)).match(/\D/)?.[0] ?? null,
     formatNumber,
     formatAverage: createNumberFormatter({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
-    formatMenuPrice: (price) => (Number.isInteger(price) ? formatNumber : formatCents)(price),
+    formatMenuPrice: (price) =>
+      (Number.isInteger(price) && price >= MIN_WHOLE_MENU_PRICE ? formatNumber : formatCents)(
+        price,
+      ),
     formatPercent: (percent) => formatRatio(percent / 100),
     formatPrice: createPriceFormatter({ style: 'currency' }),
     formatPriceInput: createPriceFormatter({ useGrouping: false }),

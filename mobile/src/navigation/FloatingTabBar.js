@@ -26,9 +26,9 @@ export default function FloatingTabBar({ state, navigation, insets }) {
         <View style={styles.glass}>
           <BlurView tint={scheme} intensity={BLUR_INTENSITY} style={StyleSheet.absoluteFill} />
           <View role="tablist" style={styles.tabs}>
-            {items.slice(0, middleIndex)}
+            <View style={styles.half}>{items.slice(0, middleIndex)}</View>
             <View style={styles.addButtonGap} />
-            {items.slice(middleIndex)}
+            <View style={styles.half}>{items.slice(middleIndex)}</View>
           </View>
         </View>
       </View>
@@ -60,6 +60,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.frostedGlass,
   },
-  addButtonGap: { width: sizes.addButton },
+  half: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  // The labels are below the round button, so they may reach a little under it.
+  addButtonGap: { width: sizes.tileSmall },
   addButton: { position: 'absolute', top: 0, alignSelf: 'center' },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import useServices from '../hooks/useServices';
-import { spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 
 const TABS = {
   Library: { icon: 'wine', labelKey: 'tabs.library' },
@@ -39,5 +39,13 @@ export default function TabBarItem({ route, navigation, isSelected }) {
 }
 
 const styles = StyleSheet.create({
-  item: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  // A long label takes width from its neighbour.
+  item: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
 });

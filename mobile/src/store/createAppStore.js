@@ -17,7 +17,7 @@ export async function createAppStore(services) {
     async flushWrites() {
       await persistor.flush();
       await sqliteStorage.waitForLastWrite().catch((error) => {
-        services.analytics.trackEvent('storage_failed', { operation: 'write' });
+        services.analytics.trackEvent('save_failed');
         throw error;
       });
     },

@@ -44,6 +44,7 @@ export const motion = {
   spring: { damping: 22, stiffness: 340, mass: 0.7 },
   sheetOpenMs: 260,
   sheetCloseMs: 180,
+  sheetDismissDistance: 64,
   rowEntranceMs: 260,
   rowStaggerMs: 45,
   staggeredRowCount: 6,

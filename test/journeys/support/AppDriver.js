@@ -107,6 +107,12 @@ export class AppDriver {
     await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   }
 
+  async submitMenuPhoto(buffer) {
+    await this.openAddAction('Smart Pick');
+    await this.pressButton('Photograph the menu');
+    await this.choosePhoto(buffer);
+  }
+
   listReminders() {
     return this.page.evaluate(() => globalThis.aftersipServices.reminders.listScheduled());
   }

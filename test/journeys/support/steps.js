@@ -18,12 +18,6 @@ export async function pickFromPastedMenu(app) {
   await expect(app.getText('YOUR PICK')).toBeVisible();
 }
 
-export async function pickFromPhoto(app, photo) {
-  await app.openAddAction('Smart Pick');
-  await app.pressButton('Photograph the menu');
-  await app.choosePhoto(photo);
-}
-
 /** Checks the Stats screen's cards, given by their labels. */
 export async function expectFigures(app, valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {

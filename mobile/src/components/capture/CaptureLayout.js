@@ -14,6 +14,8 @@ import RequestNotice from './RequestNotice';
 export default function CaptureLayout({ capture, title, hint, progressMessage, children }) {
   const { t } = useTranslation();
   const { photoUri, isRunning } = capture;
+  // The same photo would be refused again.
+  const isUnreadable = capture.messageKey === 'errors.noMenuFound';
   return (
     <Screen>
       <StackHeader title={title} />
@@ -33,10 +35,12 @@ export default function CaptureLayout({ capture, title, hint, progressMessage, c
         )}
         {photoUri && !isRunning && (
           <Stack gap="sm">
-            <Button icon="refresh" label={t('common.retry')} onPress={capture.retryRequest} />
+            {!isUnreadable && (
+              <Button icon="refresh" label={t('common.retry')} onPress={capture.retryRequest} />
+            )}
             <ButtonRow>
               <Button
-                variant="secondary"
+                variant={isUnreadable ? 'primary' : 'secondary'}
                 label={t('camera.retake')}
                 onPress={capture.discardPhoto}
               />

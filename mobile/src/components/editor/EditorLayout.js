@@ -1,10 +1,12 @@
 // The frame of every editor: Cancel, title and Save over a form that stays clear of the keyboard.
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
 import { Button, Notice, Screen, ScreenScrollView, Stack, Text } from '../ui';
+import { EditorScrollContext } from './useScrollOnError';
 
 /** `editor` is the result of useEditorForm. */
 export default function EditorLayout({ editor, title, submitLabel, children }) {
@@ -12,12 +14,14 @@ export default function EditorLayout({ editor, title, submitLabel, children }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const scrollViewRef = useRef(null);
   return (
     <Screen>
       <Stack gap="sm" style={styles.header}>
         <Stack isRow gap="xs">
           <Button
             isSmall
+            isCompact
             variant="plain"
             label={t('common.cancel')}
             onPress={navigation.goBack}
@@ -35,6 +39,7 @@ export default function EditorLayout({ editor, title, submitLabel, children }) {
           </Text>
           <Button
             isSmall
+            isCompact
             label={submitLabel ?? t('common.save')}
             disabled={editor.isSaving}
             onPress={editor.submit}
@@ -54,11 +59,12 @@ export default function EditorLayout({ editor, title, submitLabel, children }) {
         style={styles.fill}
       >
         <ScreenScrollView
+          ref={scrollViewRef}
           automaticallyAdjustKeyboardInsets
           keyboardDismissMode="interactive"
           gap="lg"
         >
-          {children}
+          <EditorScrollContext value={scrollViewRef}>{children}</EditorScrollContext>
         </ScreenScrollView>
       </KeyboardAvoidingView>
     </Screen>

@@ -36,7 +36,7 @@ export default function RatingSlider({ rating, onChange, onStep }) {
         onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
     >
-      <View aria-hidden style={styles.leftToRight}>
+      <View aria-hidden dir="ltr" style={styles.leftToRight}>
         <Slider
           tapToSeek
           inverted={direction !== getNativeDirection(system)}

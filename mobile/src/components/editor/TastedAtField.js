@@ -9,6 +9,7 @@ import { useFormatters } from '../../i18n/FormattersContext';
 import { getWallClockText, replaceWallClockTime } from '../../lib/dates';
 import { useTheme } from '../../theme';
 import { Button, ButtonRow, FormField } from '../ui';
+import useScrollOnError from './useScrollOnError';
 
 // Android shows the picker as a dialog, which closes itself; iOS shows it under the buttons.
 const IS_DIALOG = Platform.OS === 'android';
@@ -19,6 +20,7 @@ export default function TastedAtField({ control }) {
   const { formatDate, formatTime } = useFormatters();
   const { scheme } = useTheme();
   const { field, fieldState } = useController({ control, name: 'tastedAt' });
+  const recordOffset = useScrollOnError(field.ref);
   const { value: tastedAt, onChange } = field;
   const [pickerMode, setPickerMode] = useState(null);
 
@@ -38,7 +40,7 @@ export default function TastedAtField({ control }) {
   );
 
   return (
-    <FormField label={t('fields.tastedAt')} error={fieldState.error}>
+    <FormField label={t('fields.tastedAt')} error={fieldState.error} onLayout={recordOffset}>
       <ButtonRow>
         <Button
           variant="secondary"

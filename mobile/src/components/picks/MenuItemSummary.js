@@ -33,7 +33,11 @@ export default function MenuItemSummary({ item, isProminent = false }) {
       >
         <DiaryMarks marks={marks} />
       </DrinkSummary>
-      {item.price !== null && <Text variant="score">{formatMenuPrice(item.price)}</Text>}
+      {item.price !== null && (
+        <Text variant="emphasis" color="secondaryInk">
+          {formatMenuPrice(item.price)}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   // Two to a line; a card whose figure needs more room takes a line of its own.
   cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: spacing.xs },
-  card: { flexGrow: 1, gap: spacing.xs },
+  card: { flexGrow: 1, gap: spacing.xs, paddingEnd: spacing.xs },
 });

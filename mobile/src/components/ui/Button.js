@@ -17,6 +17,7 @@ export default function Button({
   icon,
   variant = 'primary',
   isSmall = false,
+  isCompact = false,
   isBusy = false,
   style,
   ...touchableProps
@@ -36,7 +37,7 @@ export default function Button({
         variant={isSmall ? 'emphasis' : 'headline'}
         color={color}
         isCentered
-        isCompact={isSmall}
+        isCompact={isCompact}
       >
         {label}
       </Text>

@@ -1,26 +1,16 @@
-// A sheet for choosing one of `options` (`{ value, label, hint? }`).
-import { View } from 'react-native';
-import Icon from './Icon';
-import Row from './Row';
+// A ChoiceList in a sheet. The choice takes effect after the sheet closes.
+import ChoiceList from './ChoiceList';
 import Sheet from './Sheet';
 
-export default function ChoiceSheet({ options, value, onChange, ...sheetProps }) {
+export default function ChoiceSheet({ title, onChange, onClosed, ...listProps }) {
   return (
-    <Sheet {...sheetProps}>
+    <Sheet title={title} onClosed={onClosed}>
       {(closeSheet) => (
-        <View role="radiogroup" aria-label={sheetProps.title}>
-          {options.map((option) => (
-            <Row
-              key={option.value}
-              role="radio"
-              aria-checked={option.value === value}
-              label={option.label}
-              hint={option.hint}
-              trailing={option.value === value && <Icon name="checkmark" color="amberInk" />}
-              onPress={() => closeSheet(() => onChange(option.value))}
-            />
-          ))}
-        </View>
+        <ChoiceList
+          label={title}
+          onChange={(value) => closeSheet(() => onChange(value))}
+          {...listProps}
+        />
       )}
     </Sheet>
   );

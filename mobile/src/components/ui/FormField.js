@@ -7,13 +7,13 @@ import Stack from './Stack';
 import Text from './Text';
 
 /** `error` is react-hook-form's field error, whose message is a translation key. */
-export default function FormField({ label, error, children }) {
+export default function FormField({ label, error, onLayout, children }) {
   const { t } = useTranslation();
   const errorText = error ? describeValidationError(error.message, t) : null;
   useAnnouncement(errorText);
 
   return (
-    <Stack gap="sm">
+    <Stack gap="sm" onLayout={onLayout}>
       <Caption>{label}</Caption>
       {children}
       {errorText && (

@@ -22,7 +22,10 @@ export default function Row({
   const Container = props.onPress ? Touchable : View;
   const showsChevron = Boolean(props.onPress) && trailing === undefined;
   return (
-    <Container style={[styles.row, isLarge && styles.large]} {...props}>
+    <Container
+      style={[styles.row, Boolean(hint) && styles.withHint, isLarge && styles.large]}
+      {...props}
+    >
       {icon && (
         <IconTile icon={icon} size={isLarge ? 'medium' : 'small'} isDestructive={isDestructive} />
       )}
@@ -56,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  withHint: { paddingVertical: spacing.md },
   large: { minHeight: sizes.sheetRow },
   value: { maxWidth: '40%' },
 });

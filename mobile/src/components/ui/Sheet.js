@@ -1,22 +1,20 @@
 // A bottom sheet, open while it is mounted. `children(closeSheet)` renders its content.
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import IconButton from './IconButton';
-import Stack from './Stack';
-import Text from './Text';
+import SheetHeader from './SheetHeader';
 import useSheetTransition from './useSheetTransition';
 
 export default function Sheet({ title, onClosed, children }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { closeSheet, finishClosing, isVisible, progress } = useSheetTransition(onClosed);
+  const dragOffset = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${(1 - progress.get()) * 100}%` }],
+    transform: [{ translateY: `${(1 - progress.get()) * 100}%` }, { translateY: dragOffset.get() }],
   }));
   const dismissSheet = () => closeSheet();
 
@@ -30,23 +28,18 @@ export default function Sheet({ title, onClosed, children }) {
       onDismiss={finishClosing}
       onRequestClose={dismissSheet}
     >
-      <View style={styles.container} onAccessibilityEscape={dismissSheet}>
+      {/* An Android modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.container} onAccessibilityEscape={dismissSheet}>
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
           <Pressable tabIndex={-1} onPress={dismissSheet} style={styles.backdrop} />
         </Animated.View>
         <Animated.View style={[styles.panel, slideStyle]}>
-          <View style={styles.handle} />
-          <Stack isRow style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton isFilled icon="close" label={t('common.close')} onPress={dismissSheet} />
-          </Stack>
+          <SheetHeader title={title} dragOffset={dragOffset} onDismiss={dismissSheet} />
           <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}>
             {children(closeSheet)}
           </ScrollView>
         </Animated.View>
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -64,14 +57,4 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.high,
   },
-  handle: {
-    alignSelf: 'center',
-    width: sizes.sheetHandle,
-    height: spacing.xs,
-    marginTop: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.outline,
-  },
-  header: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  title: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 // The one text component: `variant` names a step of the type scale, `color` a colour role.
-import { Text as NativeText } from 'react-native';
+import { I18nManager, Text as NativeText } from 'react-native';
 import { COMPACT_FONT_SCALE, createThemedStyles, useTheme } from '../../theme';
 
 export default function Text({
@@ -29,7 +29,8 @@ export default function Text({
 
 const useStyles = createThemedStyles(({ direction, typography }) => ({
   ...typography,
-  // A Latin name in an Arabic layout still aligns with the layout.
-  base: { writingDirection: direction, flexShrink: 1 },
+  // A Latin name in an Arabic layout keeps its own direction but aligns with the layout. Where
+  // I18nManager is right to left, it swaps the two sides itself.
+  base: { textAlign: direction === 'rtl' && !I18nManager.isRTL ? 'right' : 'left', flexShrink: 1 },
   centered: { textAlign: 'center' },
 }));

@@ -6,6 +6,7 @@ export { default as Caption } from './Caption';
 export { default as Card } from './Card';
 export { default as Chip } from './Chip';
 export { default as ChipGroup } from './ChipGroup';
+export { default as ChoiceList } from './ChoiceList';
 export { default as ChoiceSheet } from './ChoiceSheet';
 export { default as EmptyState } from './EmptyState';
 export { default as FormField } from './FormField';

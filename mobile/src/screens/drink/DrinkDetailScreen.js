@@ -34,7 +34,7 @@ export default function DrinkDetailScreen({ navigation, route }) {
         <FavoriteButton isFilled drink={drink} />
         <IconButton
           isFilled
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('drink.editTitle')}
           onPress={() => navigation.navigate('DrinkEditor', { drinkId })}
         />

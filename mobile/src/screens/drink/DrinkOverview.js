@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import CollectionTile from '../../components/drinks/CollectionTile';
 import { Button, ButtonRow, Stack, Text } from '../../components/ui';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import DrinkFacts from './DrinkFacts';
 import DrinkPhoto from './DrinkPhoto';
+import DrinkTitle from './DrinkTitle';
 import RatingSummary from './RatingSummary';
 
 export default function DrinkOverview({ drink, tastings }) {
@@ -18,17 +18,7 @@ export default function DrinkOverview({ drink, tastings }) {
   return (
     <Stack gap="lg" style={styles.overview}>
       {drink.photoUri && <DrinkPhoto photoUri={drink.photoUri} />}
-      <Stack isRow gap="lg">
-        {!drink.photoUri && (
-          <CollectionTile collectionId={drink.collectionId} size={sizes.tileLarge} />
-        )}
-        <Stack grows gap="xxs">
-          <Text role="heading" variant="title">
-            {drink.name}
-          </Text>
-          {drink.producer && <Text color="secondaryInk">{drink.producer}</Text>}
-        </Stack>
-      </Stack>
+      <DrinkTitle drink={drink} />
       <RatingSummary tastings={tastings} />
       <ButtonRow>
         <Button icon="add" label={t('drink.addTasting')} onPress={openTastingEditor} />

@@ -3,12 +3,20 @@ import { CommonActions, StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import useConfirmation from '../../hooks/useConfirmation';
 import useEditorForm from '../../hooks/useEditorForm';
 import usePaywall from '../../hooks/usePaywall';
 import useServices from '../../hooks/useServices';
 import { useFormatters } from '../../i18n/FormattersContext';
+import { removeById } from '../../lib/arrays';
+import { createDrinkMatcher } from '../../lib/diary/drinkMatcher';
 import { drinkFormSchema } from '../../lib/diary/formSchemas';
-import { selectDrink, selectDrinkMatcher, selectTagsById } from '../../store/selectors/diary';
+import {
+  selectDrink,
+  selectDrinkMatcher,
+  selectDrinks,
+  selectTagsById,
+} from '../../store/selectors/diary';
 import { createDrink, updateDrink } from '../../store/thunks/drinks';
 import useKnownDrinkText from './useKnownDrinkText';
 
@@ -33,6 +41,7 @@ export default function useDrinkEditor({ drinkId, scannedFields }) {
   const { analytics, showDialog } = useServices();
   const { formatNumber } = useFormatters();
   const { dispatchWithinDrinkLimit } = usePaywall();
+  const requestConfirmation = useConfirmation();
   const getKnownDrinkText = useKnownDrinkText();
   const [defaultValues] = useState(() => {
     const drink = selectDrink(store.getState(), drinkId) ?? scannedFields ?? {};
@@ -59,11 +68,21 @@ export default function useDrinkEditor({ drinkId, scannedFields }) {
     return answer === 'new' ? saveAsNewDrink(fields) : null;
   }
 
-  async function saveDrink(fields) {
-    if (drinkId) {
-      await store.dispatch(updateDrink(drinkId, fields));
-      return CommonActions.goBack();
+  async function saveChanges(fields) {
+    const otherDrinks = removeById(selectDrinks(store.getState()), drinkId);
+    const isRenamed =
+      fields.name !== defaultValues.name || (fields.producer ?? '') !== defaultValues.producer;
+    const knownDrink = isRenamed && createDrinkMatcher(otherDrinks).findMatch(fields);
+    if (knownDrink) {
+      const question = { ...getKnownDrinkText(knownDrink), confirmText: t('common.save') };
+      if (!(await requestConfirmation(question))) return null;
     }
+    await store.dispatch(updateDrink(drinkId, fields));
+    return CommonActions.goBack();
+  }
+
+  async function saveDrink(fields) {
+    if (drinkId) return saveChanges(fields);
     const knownDrink = selectDrinkMatcher(store.getState()).findMatch(fields);
     return knownDrink ? offerKnownDrink(knownDrink, fields) : saveAsNewDrink(fields);
   }

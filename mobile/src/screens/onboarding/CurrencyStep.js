@@ -1,30 +1,22 @@
-// The currency suggested by the device's region, with a sheet to choose another.
+// Every currency, starting with the one that the device's region suggests.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import CurrencySheet from '../../components/settings/CurrencySheet';
-import { Row, RowGroup } from '../../components/ui';
+import { ChoiceList, RowGroup } from '../../components/ui';
+import { buildCurrencyOption } from '../../i18n/wording';
+import { CURRENCY_CODES } from '../../lib/currencies';
 
 export default function CurrencyStep({ currency, onChange }) {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [codes] = useState(() => [...new Set([currency, ...CURRENCY_CODES])]);
+  const options = codes.map((code) => buildCurrencyOption(code, t));
   return (
-    <>
-      <RowGroup>
-        <Row
-          isLarge
-          icon="cash-outline"
-          label={t(`currencies.${currency}`)}
-          value={currency}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
-      {isSheetOpen && (
-        <CurrencySheet
-          value={currency}
-          onChange={onChange}
-          onClosed={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    <RowGroup>
+      <ChoiceList
+        label={t('settings.currency')}
+        options={options}
+        value={currency}
+        onChange={onChange}
+      />
+    </RowGroup>
   );
 }

@@ -21,7 +21,7 @@ export default function WelcomeArtwork() {
             <View style={{ transform }}>
               <CollectionTile
                 collectionId={collectionId}
-                size={offset === 0 ? sizes.tileLarge : sizes.input}
+                size={offset === 0 ? sizes.tileLarge : sizes.tileMedium}
               />
             </View>
           </RowEntrance>

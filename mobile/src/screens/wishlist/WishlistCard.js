@@ -51,7 +51,7 @@ export default function WishlistCard({ item, isHighlighted }) {
         </Stack>
         <IconButton
           isFilled
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('common.edit')}
           onPress={() => navigation.navigate('WishlistEditor', { itemId: item.id })}
         />

@@ -34,6 +34,7 @@ export const sizes = {
   activityChart: 110,
   trendChart: 56,
   themePreview: 96,
+  narrowScreen: 360,
   maxContentWidth: 640,
 };
 

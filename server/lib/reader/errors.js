@@ -5,7 +5,7 @@ class ReaderBusyError extends Error {
   name = 'ReaderBusyError';
 }
 
-/** The bytes are not a decodable JPEG, PNG or WebP image within the pixel limit. */
+/** The bytes are not a decodable image. */
 class ImageDecodeError extends Error {
   name = 'ImageDecodeError';
 }

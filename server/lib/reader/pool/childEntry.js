@@ -1,16 +1,17 @@
 // Entry point of a reader child process. It answers the calls made by readerProcess.js.
-const { createPageReader } = require('../ocr/pageReader');
+const { loadModels } = require('../models/loadModels');
+const { readPage } = require('../pageReader');
 
-let pageReader;
+let models;
 let abortController;
 
 const methods = {
   async loadModels(options) {
-    pageReader = await createPageReader(options);
+    models = await loadModels(options);
   },
   readPage({ imageBuffer, kind }) {
     abortController = new AbortController();
-    return pageReader.readPage(imageBuffer, { kind, signal: abortController.signal });
+    return readPage({ ...models, signal: abortController.signal }, imageBuffer, kind);
   },
 };
 
@@ -20,6 +21,8 @@ async function answerCall({ method, parameters }) {
   } catch ({ name, message }) {
     process.send({ error: { name, message } });
   }
+  // Frees the pixel buffers while the process is idle. V8 would let those of many photos pile up.
+  globalThis.gc();
 }
 
 process.on('message', (message) => {

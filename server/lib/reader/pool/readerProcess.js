@@ -3,8 +3,12 @@ const { fork } = require('node:child_process');
 const { ImageDecodeError, ReaderBusyError } = require('../errors');
 
 const CHILD_ENTRY_PATH = require.resolve('./childEntry');
+// The child collects garbage between photos, and keeps each thread's young generation small.
+const CHILD_NODE_OPTIONS = ['--expose-gc', '--max-semi-space-size=4'];
 const CHILD_ENVIRONMENT = {
   ORT_DISABLE_TELEMETRY: '1',
+  // With its default adaptive threshold, glibc retains over 200 MB of freed pixel buffers.
+  MALLOC_MMAP_THRESHOLD_: String(128 * 1024),
 };
 
 function deserializeError({ name, message }) {
@@ -15,7 +19,7 @@ function deserializeError({ name, message }) {
 function forkReaderProcess() {
   const child = fork(CHILD_ENTRY_PATH, {
     env: { ...process.env, ...CHILD_ENVIRONMENT },
-    execArgv: [],
+    execArgv: CHILD_NODE_OPTIONS,
     serialization: 'advanced',
   });
   let pendingCall = null;

@@ -160,6 +160,10 @@ test('a currency sign that was read as a letter still marks a price', () => {
   assert.deepEqual(parseField('price', drawing), { Negroni: 12, Mojito: 9.5 });
 });
 
+test('a litre sign that was read as a digit is not part of the price', () => {
+  assert.deepEqual(parseField('price', 'Schwarzbier 0,514,80'), { Schwarzbier: 4.8 });
+});
+
 test('a bilingual menu lists each drink once', () => {
   const drawing = `
     拿铁            28

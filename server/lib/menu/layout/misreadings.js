@@ -6,6 +6,8 @@ const GENERIC_CURRENCY_SIGN = '¤';
 const MISREAD_CURRENCY_PATTERN =
   /(?<![\p{L}\d'’])[SEefC](?=\d{1,3}(?:[.,]\d\d?(?: |\/|$)| *(?:\/|$)))|(?<=\d[.,]\d\d ?)[EeC](?![\p{L}\d])/gu;
 const ATTACHED_EURO_PATTERN = /[E¤] ?(\d{1,2}(?:[.,]\d\d)?)(?![\d%])/g;
+// The "l" of "0,5 l 4,80" is read as "1", and the spaces around it are lost.
+const MISREAD_LITRE_PATTERN = /(?<= 0[.,](?:25|33|75|[1-7]))[1lI](?=\d{1,2}[.,]\d\d)/;
 // An icon beside a price is read as a Chinese character.
 const MISREAD_ICON_PATTERN = /(?<=\d[.,]\d\d)(?![元円])\p{sc=Han}$/u;
 // No word starts with "l" and one of these consonants: "lced" is "Iced".
@@ -29,6 +31,7 @@ function repairMisreadings(text) {
     text
       .replace(MISREAD_LEADER_PATTERN, '')
       .replace(MISREAD_ICON_PATTERN, '')
+      .replace(MISREAD_LITRE_PATTERN, 'l ')
       .replace(LOST_SPACE_PATTERN, ' ')
       .replace(MISREAD_CAPITAL_I_PATTERN, 'I')
       .replace(MISREAD_CURRENCY_PATTERN, GENERIC_CURRENCY_SIGN),

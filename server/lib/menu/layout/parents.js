@@ -1,6 +1,8 @@
 // Finds the row that precedes each row in reading order: the row above it, or its heading.
 const { computeMedian } = require('../../text/statistics');
-const { parseHeading } = require('../headings');
+const { isSubheading, parseHeading } = require('../headings');
+const { classifyDetail } = require('../lines/details');
+const { findTerms } = require('../vocabulary');
 const {
   findBest,
   findLeftNeighbors,
@@ -15,6 +17,12 @@ const MIN_PRICED_CATEGORY_FONT_RATIO = 1.1;
 // The most headings that are compared with a row, which is more than fit across a page.
 const RECENT_HEADING_COUNT = 6;
 
+/** "Seasonal", "Islay" and "Merlot" can head a list, whereas a large "Negroni" is a drink. */
+function namesSubsection(text) {
+  const isStyleOrPlace = ['style', 'origin'].includes(classifyDetail(text));
+  return isSubheading(text) || (isStyleOrPlace && findTerms(text)[0]?.collection !== 'Cocktails');
+}
+
 function findHeadings(textRows) {
   const typicalFontSize = computeMedian(textRows.map((row) => row.fontSize));
   const isHeading = ({ cells, fontSize, hasPrice }) => {
@@ -22,7 +30,10 @@ function findHeadings(textRows) {
     const fontRatio = fontSize / typicalFontSize;
     if (heading?.certainty === 'category')
       return !hasPrice || fontRatio > MIN_PRICED_CATEGORY_FONT_RATIO;
-    return heading !== null && fontRatio > MIN_HEADING_FONT_RATIO;
+    return (
+      fontRatio > MIN_HEADING_FONT_RATIO &&
+      (heading !== null || (!hasPrice && namesSubsection(cells[0])))
+    );
   };
   return new Set(textRows.filter(isHeading));
 }

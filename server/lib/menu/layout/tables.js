@@ -82,7 +82,8 @@ function mergeDetailColumns(rows) {
     const pairs = stack.flatMap(findPair);
     if (pairs.length < MIN_TABLE_ROW_COUNT) continue;
     // Cells that wrap make one of the two stacks longer than the table.
-    const rowCount = Math.min(stack.length, stacksByRow.get(pairs[1].left).length);
+    const rightRows = stack.filter((row) => leftNeighbors.get(row));
+    const rowCount = Math.min(rightRows.length, stacksByRow.get(pairs[1].left).length);
     if (pairs.length < MIN_PAIRED_FRACTION * rowCount || !isDetailColumn(pairs)) continue;
     for (const { left, right } of pairs) {
       appendCells(left, right);

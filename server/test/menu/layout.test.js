@@ -120,6 +120,19 @@ test('a grid of names with prices below them is not a table', () => {
   assert.equal(parseField('price', drawing).Espresso, 3);
 });
 
+test('two lists whose descriptions line up with the other list’s names are not a table', () => {
+  const drawing = `
+    NIGHT FERRY
+    Oatmeal stout 5.6%      PAPER LANTERN
+    STATIC BLOOM            Hazy IPA 6.4%
+    Double IPA 8.0%         FIELD NOTES
+    SLOW SUNDAY             Saison 6.1%
+    Helles 4.9%             OLD SIGNAL
+    HARBOUR LIGHT           Porter 5.2%
+    Pilsner 4.8%`;
+  assert.equal(parseMenuPage(buildPage(drawing)).length, 7);
+});
+
 test('two lists without prices are not a table', () => {
   const drawing = `
     Espresso        Pilsner

@@ -9,6 +9,7 @@ const { appendCells } = require('./rows');
 
 const MIN_TABLE_ROW_COUNT = 3;
 const MIN_PAIRED_FRACTION = 0.7;
+const MIN_OWN_QUANTITY_FRACTION = 0.2;
 const MAX_DRINK_NAME_FRACTION = 0.35;
 // How much more often a trait must occur in the right column than in the left one.
 const MIN_QUANTITY_CONTRAST = 0.6;
@@ -45,7 +46,12 @@ function isDrinkName({ words }) {
   const terms = findTerms(words).filter((term) =>
     DRINK_NAME_COLLECTIONS[term.kind]?.includes(term.collection),
   );
-  return terms.length === 1 && listUncoveredWords(words, terms).length <= 1 && !isProse(words);
+  return (
+    terms.length > 0 &&
+    !words.includes(',') &&
+    listUncoveredWords(words, terms).length <= 1 &&
+    !isProse(words)
+  );
 }
 
 /** Returns whether the right rows of `pairs` describe the left ones. */
@@ -59,6 +65,25 @@ function isDetailColumn(pairs) {
     computeContrast((row) => row.hasPrice) >= MIN_QUANTITY_CONTRAST ||
     computeContrast((row) => row.hasAbv) >= MIN_QUANTITY_CONTRAST ||
     computeContrast(isDetail) >= MIN_WORDING_CONTRAST
+  );
+}
+
+/** Returns the rows of the left column from the last of `pairs` up to the first, paired or not. */
+function listLeftRows(pairs, upperNeighbors) {
+  const leftRows = [];
+  const firstY = pairs[0].left.centerY;
+  for (let row = pairs.at(-1).left; row?.centerY >= firstY; row = upperNeighbors.get(row)) {
+    leftRows.push(row);
+  }
+  return leftRows;
+}
+
+/** Two columns that both have prices, or both have ABVs, are separate lists. */
+function haveSameQuantity(leftRows, rightRows) {
+  return ['hasPrice', 'hasAbv'].some((trait) =>
+    [leftRows, rightRows].every(
+      (rows) => computeFraction(rows, (row) => row[trait]) >= MIN_OWN_QUANTITY_FRACTION,
+    ),
   );
 }
 
@@ -85,6 +110,7 @@ function mergeDetailColumns(rows) {
     const rightRows = stack.filter((row) => leftNeighbors.get(row));
     const rowCount = Math.min(rightRows.length, stacksByRow.get(pairs[1].left).length);
     if (pairs.length < MIN_PAIRED_FRACTION * rowCount || !isDetailColumn(pairs)) continue;
+    if (haveSameQuantity(listLeftRows(pairs, upperNeighbors), rightRows)) continue;
     for (const { left, right } of pairs) {
       appendCells(left, right);
       firstCellsByRow.set(right, left);

@@ -8,8 +8,10 @@ const MAX_PIXEL_COUNT = 900_000;
 const MAX_OVERVIEW_SCALE = 1.5;
 const MAX_ZOOM_SCALE = 2.5;
 const MIN_ZOOM_FACTOR = 1.3;
-// Room around the known text for lines that the overview missed, relative to the longer side.
-const REGION_MARGIN = 0.1;
+// Room around the known text for small print that the overview missed: the greater of a fraction
+// of the photo's longer side and a multiple of the tallest line.
+const MARGIN_SIDE_FRACTION = 0.1;
+const MARGIN_LINE_HEIGHTS = 3;
 // The halves of a region overlap, so that a tilted line near the middle is whole in one of them.
 const HALF_HEIGHT_FRACTION = 0.56;
 
@@ -19,7 +21,10 @@ function getTextRegion(image, lines) {
   const corners = lines.flatMap(getCorners);
   const xs = corners.map(([x]) => x);
   const ys = corners.map(([, y]) => y);
-  const margin = REGION_MARGIN * Math.max(image.width, image.height);
+  const margin = Math.max(
+    MARGIN_SIDE_FRACTION * Math.max(image.width, image.height),
+    MARGIN_LINE_HEIGHTS * Math.max(...lines.map((line) => line.height)),
+  );
   const left = Math.floor(clamp(Math.min(...xs) - margin, 0, image.width));
   const right = Math.ceil(clamp(Math.max(...xs) + margin, 0, image.width));
   const top = Math.floor(clamp(Math.min(...ys) - margin, 0, image.height));

@@ -1,4 +1,7 @@
 // An ONNX Runtime session for a model that takes one image.
+
+// The native library reads this variable when it loads.
+process.env.ORT_DISABLE_TELEMETRY = '1';
 const ort = require('onnxruntime-node');
 
 const LOG_SEVERITY_ERROR = 3;

@@ -1,18 +1,17 @@
-// A bounded queue of reads in front of a fixed number of reader processes.
+// A bounded queue of reads in front of the reader processes.
 const os = require('node:os');
-const { setTimeout: sleep } = require('node:timers/promises');
 const { ReaderBusyError } = require('../errors');
-const { forkReaderProcess } = require('./readerProcess');
+const { clamp } = require('../math');
+const { createSupervisor } = require('./supervisor');
 
+// Each thread holds a copy of the recognition model; more would take a process past 500 MB.
 const MAX_THREADS_PER_PROCESS = 4;
 const DEFAULT_PROCESS_COUNT = 1;
-const DEFAULT_QUEUE_LIMIT = 24;
+const DEFAULT_QUEUE_LIMIT = 8;
 const DEFAULT_TIMEOUT_MS = 25_000;
-const RESTART_DELAY_MS = 1000;
 
 function getThreadCount(processCount) {
-  const coresPerProcess = Math.floor(os.availableParallelism() / processCount);
-  return Math.max(1, Math.min(coresPerProcess, MAX_THREADS_PER_PROCESS));
+  return clamp(Math.floor(os.availableParallelism() / processCount), 1, MAX_THREADS_PER_PROCESS);
 }
 
 /**
@@ -26,117 +25,73 @@ function createReaderPool({
   timeoutMs = DEFAULT_TIMEOUT_MS,
   logger,
 } = {}) {
-  const readers = new Set();
-  const idleReaders = new Set();
-  const readyReaders = new Set();
+  const modelOptions = { modelDirectory, threadCount: getThreadCount(processCount) };
+  const supervisor = createSupervisor({ processCount, modelOptions, logger, onIdle: dispatchJob });
   const queuedJobs = new Set();
   const pendingReads = new Set();
-  let isClosing = false;
   let isClosed = false;
-
-  async function startReader() {
-    const reader = forkReaderProcess();
-    readers.add(reader);
-    reader.exited.then((reason) => handleExit(reader, reason));
-    try {
-      await reader.loadModels({ modelDirectory, threadCount: getThreadCount(processCount) });
-    } catch (error) {
-      reader.kill();
-      throw error;
-    }
-    logger?.info({ readerPid: reader.pid }, 'Reader process is ready');
-    readyReaders.add(reader);
-    releaseReader(reader);
-  }
-
-  function handleExit(reader, reason) {
-    readers.delete(reader);
-    idleReaders.delete(reader);
-    const wasReady = readyReaders.delete(reader);
-    if (!wasReady || isClosed) return;
-    logger?.warn({ readerPid: reader.pid, reason }, 'Reader process exited');
-    replaceReader();
-  }
-
-  async function replaceReader() {
-    while (!isClosed) {
-      try {
-        return await startReader();
-      } catch (error) {
-        logger?.error({ err: error }, 'Reader process failed to start');
-        await sleep(RESTART_DELAY_MS, undefined, { ref: false });
-      }
-    }
-  }
-
-  function releaseReader(reader) {
-    if (readyReaders.has(reader)) idleReaders.add(reader);
-    dispatchJob();
-  }
 
   function dispatchJob() {
     const [job] = queuedJobs;
-    const [reader] = idleReaders;
-    if (!job || !reader) return;
+    const reader = job && supervisor.acquireReader();
+    if (!reader) return;
     queuedJobs.delete(job);
-    idleReaders.delete(reader);
     job.reader = reader;
+    // The job's own timeout may have been spent in the queue, which is no fault of the process.
+    const watchdogTimer = setTimeout(reader.kill, timeoutMs);
     reader
       .readPage(job.imageBuffer, job.kind)
-      .finally(() => releaseReader(reader))
+      .finally(() => {
+        clearTimeout(watchdogTimer);
+        supervisor.releaseReader(reader);
+      })
       .then(job.resolve, job.reject);
   }
 
+  /** Resolves to a Page. Rejects with ReaderBusyError, ImageDecodeError or `signal.reason`. */
   async function readText(imageBuffer, { kind, signal }) {
     signal?.throwIfAborted();
-    if (isClosing) throw new ReaderBusyError('The reader pool is closed');
-    if (idleReaders.size === 0 && queuedJobs.size >= queueLimit) {
-      throw new ReaderBusyError(`The read queue is full (queueLimit ${queueLimit})`);
-    }
+    if (isClosed) throw new ReaderBusyError('The reader pool is closed');
 
     const job = { imageBuffer, kind, reader: null };
     const read = new Promise((resolve, reject) => Object.assign(job, { resolve, reject }));
-    function handleAbort() {
-      job.reject(signal.reason);
+    function cancelJob(reason) {
+      queuedJobs.delete(job);
       job.reader?.abortRead();
+      job.reject(reason);
     }
-    function handleTimeout() {
-      job.reject(new ReaderBusyError(`The read timed out (timeoutMs ${timeoutMs})`));
-      job.reader?.kill();
+    const handleAbort = () => cancelJob(signal.reason);
+    const handleTimeout = () =>
+      cancelJob(new ReaderBusyError(`The read exceeded timeoutMs (${timeoutMs})`));
+
+    queuedJobs.add(job);
+    dispatchJob();
+    if (queuedJobs.size > queueLimit) {
+      cancelJob(new ReaderBusyError(`The read queue exceeded queueLimit (${queueLimit})`));
     }
+
     const timer = setTimeout(handleTimeout, timeoutMs);
     signal?.addEventListener('abort', handleAbort);
     pendingReads.add(read);
-    queuedJobs.add(job);
-    dispatchJob();
     try {
       return await read;
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', handleAbort);
       pendingReads.delete(read);
-      queuedJobs.delete(job);
     }
   }
 
+  /** Refuses new reads, and stops the processes once the accepted reads have settled. */
   async function close() {
-    isClosing = true;
-    await Promise.allSettled(pendingReads);
     isClosed = true;
-    readers.forEach((reader) => reader.kill());
-    await Promise.all([...readers].map((reader) => reader.exited));
+    await Promise.allSettled(pendingReads);
+    await supervisor.stopReaders();
   }
 
-  async function start() {
-    try {
-      await Promise.all(Array.from({ length: processCount }, startReader));
-    } catch (error) {
-      await close();
-      throw error;
-    }
-  }
+  const isReady = () => !isClosed && supervisor.hasLoadedReader();
 
-  return { start, isReady: () => !isClosing && readyReaders.size > 0, readText, close };
+  return { start: supervisor.startReaders, isReady, readText, close };
 }
 
 module.exports = { createReaderPool };

@@ -6,7 +6,6 @@ const CHILD_ENTRY_PATH = require.resolve('./childEntry');
 // The child collects garbage between photos, and keeps each thread's young generation small.
 const CHILD_NODE_OPTIONS = ['--expose-gc', '--max-semi-space-size=4'];
 const CHILD_ENVIRONMENT = {
-  ORT_DISABLE_TELEMETRY: '1',
   // With its default adaptive threshold, glibc retains over 200 MB of freed pixel buffers.
   MALLOC_MMAP_THRESHOLD_: String(128 * 1024),
 };
@@ -15,7 +14,7 @@ function deserializeError({ name, message }) {
   return name === ImageDecodeError.name ? new ImageDecodeError(message) : new Error(message);
 }
 
-/** Forks a reader. Only one `call` may be pending at a time; it rejects if the child exits. */
+/** Forks a reader. Only one call may be pending at a time; it rejects if the child exits. */
 function forkReaderProcess() {
   const child = fork(CHILD_ENTRY_PATH, {
     env: { ...process.env, ...CHILD_ENVIRONMENT },
@@ -26,8 +25,9 @@ function forkReaderProcess() {
 
   const exited = new Promise((resolve) => {
     function handleExit(reason) {
-      pendingCall?.reject(new ReaderBusyError(`Reader process ${child.pid} exited: ${reason}`));
+      // Resolved first, so that the supervisor drops this reader before the failed call frees it.
       resolve(reason);
+      pendingCall?.reject(new ReaderBusyError(`Reader process ${child.pid} exited: ${reason}`));
     }
     child.once('exit', (exitCode, signal) => handleExit(signal ?? `code ${exitCode}`));
     // Emitted for a failed spawn or a write to a closed channel; 'exit' may not follow.
@@ -39,7 +39,7 @@ function forkReaderProcess() {
     else pendingCall.resolve(result);
   });
 
-  function call(method, parameters) {
+  function callChild(method, parameters) {
     return new Promise((resolve, reject) => {
       pendingCall = { resolve, reject };
       child.send({ method, parameters });
@@ -49,8 +49,8 @@ function forkReaderProcess() {
   return {
     pid: child.pid,
     exited,
-    loadModels: (options) => call('loadModels', options),
-    readPage: (imageBuffer, kind) => call('readPage', { imageBuffer, kind }),
+    loadModels: (options) => callChild('loadModels', options),
+    readPage: (imageBuffer, kind) => callChild('readPage', { imageBuffer, kind }),
     abortRead: () => child.send({ method: 'abortRead' }),
     // The child holds no state worth a clean shutdown, and it ignores SIGTERM.
     kill: () => child.kill('SIGKILL'),

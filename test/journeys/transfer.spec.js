@@ -1,4 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { writeBackup } from '@aftersip/mobile/src/lib/backup/writeBackup';
+import { DEFAULT_SETTINGS } from '@aftersip/mobile/src/store/slices/settings';
+import { buildDiary } from '../../dev/sample/buildDiary';
+import { listSeriousViolations } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { completeOnboarding, describeDrinks, expectFigures } from './support/steps';
 
@@ -45,6 +49,17 @@ test('a sheet is previewed, corrected and imported from the empty Library', asyn
   await expect(app.getText(/Apr 3, 2021/)).toBeVisible();
 });
 
+test.describe('on a German phone with the app in English', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('German month names are read', async ({ app }) => {
+    await app.openWithDiary({ settings: { language: 'en' } });
+    await pressSettingsRow(app, /Import/);
+    await chooseFile(app, 'drinks.csv', 'Name;Date\nHuila;3. März 2024');
+    await expectFigures(app, { Tastings: 1 });
+  });
+});
+
 test.describe('when an import would pass the free limit', () => {
   test.beforeEach(async ({ app }) => {
     await app.openWithDiary({ drinks: describeDrinks(29) });
@@ -89,6 +104,24 @@ test('a backup brings the diary back after "Delete all data"', async ({ app }) =
   await expect(app.getByRole('button', /^Pils.*Rated 8 out of 10/)).toBeVisible();
 });
 
+test("a backup's newer edit of a tasting is previewed and restored", async ({ app }) => {
+  const description = { drinks: [{ name: 'Pils', tastings: [{}] }], now: new Date(2024, 0) };
+  const diary = buildDiary(description);
+  const tasting = { ...diary.tastings[0], rating: 9, updatedAt: '2024-06-01T12:00:00.000Z' };
+  const chunks = [];
+  await writeBackup(
+    { diary: { ...diary, tastings: [tasting] }, settings: DEFAULT_SETTINGS, now: new Date() },
+    { writeBytes: (bytes) => chunks.push(bytes) },
+  );
+
+  await app.openWithDiary(description);
+  await pressSettingsRow(app, 'Restore a backup');
+  await chooseFile(app, 'backup.zip', Buffer.concat(chunks));
+  await expectFigures(app, { Tastings: 1 });
+  await app.pressButton('Restore');
+  await expect(app.getByRole('button', /^Pils.*Rated 9 out of 10/)).toBeVisible();
+});
+
 test("another phone's backup restores with its photo", async ({ app, page }) => {
   await app.openWithDiary();
   await pressSettingsRow(app, 'Restore a backup');
@@ -107,3 +140,30 @@ test('a truncated backup is refused with its cause', async ({ app }) => {
   await chooseFile(app, 'backup.zip', (await readFile(BACKUP_PATH)).subarray(0, 1000));
   await expect(app.getText(/This backup is incomplete/)).toBeVisible();
 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test.describe(`in the ${colorScheme} theme, no serious axe finding is on`, () => {
+    test.use({ colorScheme, contextOptions: { reducedMotion: 'reduce' } });
+
+    async function auditScreen(app, buttonName) {
+      await expect(app.getByRole('button', buttonName)).toBeEnabled();
+      expect.soft(await listSeriousViolations(app.page), buttonName).toEqual([]);
+    }
+
+    test('the Import screen and its preview', async ({ app }) => {
+      await app.openWithDiary({ drinks: describeDrinks(29) });
+      await pressSettingsRow(app, /Import/);
+      await auditScreen(app, 'Choose a file');
+      await chooseFile(app, 'drinks.csv', SHEET);
+      await auditScreen(app, 'Import the newest that fit');
+    });
+
+    test('the Restore screen and its preview', async ({ app }) => {
+      await app.openWithDiary();
+      await pressSettingsRow(app, 'Restore a backup');
+      await auditScreen(app, 'Choose a file');
+      await chooseFile(app, 'backup.zip', await readFile(BACKUP_PATH));
+      await auditScreen(app, 'Restore');
+    });
+  });
+}

@@ -1,4 +1,5 @@
 import { planRestore } from '@aftersip/mobile/src/lib/backup/planRestore';
+import { putDrink, putTasting } from '@aftersip/mobile/src/lib/diary/changes';
 import { buildDiary } from '../../../dev/sample/buildDiary';
 
 const OLDER_DATE = new Date('2024-01-01T12:00:00Z');
@@ -14,20 +15,42 @@ test('a newer local edit is kept', () => {
   const backup = buildDiary({ drinks: [{ name: 'Pilz', style: 'Lager' }], now: OLDER_DATE });
   expect(planRestore(diary, backup)).toMatchObject({
     additions: { drinks: [] },
-    updatedDrinks: [],
+    updates: { drinks: [] },
   });
 });
 
 test('a newer edit in the backup replaces the local drink', () => {
   const diary = buildDiary({ drinks: [{ name: 'Pilz' }], now: OLDER_DATE });
   const backup = buildDiary({ drinks: [{ name: 'Pils' }], now: NEWER_DATE });
-  expect(planRestore(diary, backup).updatedDrinks).toEqual(backup.drinks);
+  expect(planRestore(diary, backup).updates.drinks).toEqual(backup.drinks);
 });
 
-test('an edited tasting is kept', () => {
-  const buildRatedDiary = (rating) =>
-    buildDiary({ drinks: [{ name: 'Pils', tastings: [{ rating }] }] });
-  expect(planRestore(buildRatedDiary(9), buildRatedDiary(4)).additions.tastings).toEqual([]);
+test.each([
+  [undefined, NEWER_DATE, 1],
+  [OLDER_DATE, NEWER_DATE, 1],
+  [NEWER_DATE, undefined, 0],
+  [NEWER_DATE, OLDER_DATE, 0],
+  [NEWER_DATE, NEWER_DATE, 0],
+])(
+  'a tasting edited at %j, and at %j in the backup, has %i updates',
+  (storedDate, backupDate, expectedCount) => {
+    const buildEditedDiary = (editDate) => {
+      const diary = buildDiary({ drinks: [{ name: 'Pils', tastings: [{}] }], now: OLDER_DATE });
+      return putTasting(diary, { ...diary.tastings[0], updatedAt: editDate?.toISOString() });
+    };
+    const plan = planRestore(buildEditedDiary(storedDate), buildEditedDiary(backupDate));
+    expect(plan.additions.tastings).toEqual([]);
+    expect(plan.updates.tastings).toHaveLength(expectedCount);
+  },
+);
+
+test('a tag that a newer local edit removed does not return', () => {
+  const backup = buildDiary({ drinks: [{ name: 'Pils', tags: ['gift'] }], now: OLDER_DATE });
+  const drink = { ...backup.drinks[0], tagIds: [], updatedAt: NEWER_DATE.toISOString() };
+  expect(planRestore(putDrink(backup, { drink }), backup)).toMatchObject({
+    additions: { tags: [] },
+    updates: { drinks: [] },
+  });
 });
 
 test("the same drink from another phone takes the backup's tastings and missing fields", () => {
@@ -38,7 +61,7 @@ test("the same drink from another phone takes the backup's tastings and missing 
   const [drink] = diary.drinks;
   expect(planRestore(diary, backup)).toMatchObject({
     additions: { drinks: [], tastings: [{ drinkId: drink.id, rating: 8 }] },
-    updatedDrinks: [{ ...drink, photoUri: 'photos/a.jpg' }],
+    updates: { drinks: [{ ...drink, photoUri: 'photos/a.jpg' }] },
   });
 });
 

@@ -70,6 +70,16 @@ test('an export adds nothing to the diary that it came from', async () => {
   await fc.assert(property, { seed: 1 });
 });
 
+test('an export that a spreadsheet saved without seconds adds nothing', async () => {
+  const tastings = ['21:00:37', '21:00:52', '00:00:09'].map((time) => ({
+    tastedAt: `2024-03-20T${time}+01:00`,
+  }));
+  const diary = buildDiary({ drinks: [{ name: 'Pils', tastings }] });
+  const text = (await exportText(diary)).replace(/2024-03-20 (\d+:\d+):\d+/g, '3/20/2024 $1');
+  const { skippedRows } = await previewContent(text, { diary });
+  expect(skippedRows).toMatchObject(tastings.map(() => ({ errorKey: 'skipReasons.duplicate' })));
+});
+
 test('a library past the import limit is split into files within it', async () => {
   const notes = '酒'.repeat(MAX_NOTES_LENGTH);
   const tastingCount = Math.ceil(MAX_IMPORT_BYTES / Buffer.byteLength(notes));

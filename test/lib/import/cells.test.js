@@ -1,4 +1,5 @@
 import { inferDateOrder, parseDateCell } from '@aftersip/mobile/src/lib/import/dateCells';
+import { createMonthLookup } from '@aftersip/mobile/src/lib/import/monthNames';
 import { inferRatingScale, parseRating } from '@aftersip/mobile/src/lib/import/ratings';
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
@@ -44,6 +45,9 @@ describe('ratings', () => {
 });
 
 describe('dates', () => {
+  const monthLookup = createMonthLookup([]);
+  const parseDate = (cell, dateOrder) => parseDateCell(cell, { dateOrder, monthLookup });
+
   test.each([
     ['2021', '2021-01-01T00:00:00+01:00'],
     ['March 2021', '2021-03-01T00:00:00+01:00'],
@@ -58,12 +62,12 @@ describe('dates', () => {
     ['Thu, 04 Mar 2021 18:00:00 -0500', '2021-03-04T18:00:00-05:00'],
     ['-', null],
   ])('%s is %s', (cell, expected) => {
-    expect(parseDateCell(cell, 'dayFirst')).toEqual({ value: expected });
+    expect(parseDate(cell, 'dayFirst')).toEqual({ value: expected });
   });
 
   test.each(['4 March', '12', '31/04/2021', '2021-03-04 25:00', 'last summer', '4 Foo 2021'])(
     '%s is refused',
-    (cell) => expect(parseDateCell(cell, 'dayFirst')).toEqual({ error: 'skipReasons.date' }),
+    (cell) => expect(parseDate(cell, 'dayFirst')).toEqual({ error: 'skipReasons.date' }),
   );
 
   test.each([
@@ -89,7 +93,7 @@ describe('dates', () => {
     const patterns = fc.constantFrom('d/M/yyyy', 'MM-dd-yy', 'yyyy.MM.dd', 'do MMMM yyyy', 'PPPP');
     const property = fc.property(dates, patterns, (date, pattern) => {
       const dateOrder = pattern.startsWith('M') ? 'monthFirst' : 'dayFirst';
-      const { value } = parseDateCell(format(date, pattern), dateOrder);
+      const { value } = parseDate(format(date, pattern), dateOrder);
       expect(value).toContain(format(date, 'yyyy-MM-dd'));
     });
     fc.assert(property, { seed: 1, numRuns: 500 });

@@ -1,4 +1,4 @@
-import { putEntities } from '@aftersip/mobile/src/lib/diary/changes';
+import { putEntities, putTasting } from '@aftersip/mobile/src/lib/diary/changes';
 import { EMPTY_DIARY } from '@aftersip/mobile/src/lib/diary/entities';
 import fc from 'fast-check';
 import { buildDiary } from '../../../dev/sample/buildDiary';
@@ -47,6 +47,27 @@ test.each([
   const diary = { ...importedDiary, tastings: [{ ...importedDiary.tastings[0], ...changes }] };
   expect((await previewLines(lines, { diary })).additions).toEqual(NO_ADDITIONS);
 });
+
+test('a row without a time adds a different tasting of the same day', async () => {
+  const header = 'Name,Rating,Date,Notes';
+  const diary = await importLines([header, 'Pils,8,2021-03-04,lunch']);
+  const { tastings } = await previewLines([header, 'Pils,6,2021-03-04,dinner'], { diary });
+  expect(tastings).toMatchObject([{ rating: 6, notes: 'dinner' }]);
+});
+
+test.each([
+  ['a time', 'Pils,,8,2021-03-04'],
+  ['a date', 'Pils,,8,'],
+])(
+  'a row without %s is not added again after its tasting was edited',
+  async (_description, line) => {
+    const lines = [HEADER, line];
+    const importedDiary = await importLines(lines);
+    const changes = { rating: 3, updatedAt: '2025-01-09T12:00:00.000Z' };
+    const diary = putTasting(importedDiary, { ...importedDiary.tastings[0], ...changes });
+    expect((await previewLines(lines, { diary })).additions).toEqual(NO_ADDITIONS);
+  },
+);
 
 test('importing any file again on another day adds nothing', async () => {
   const names = fc.constantFrom('Tinto', 'tinto', 'Bruto');

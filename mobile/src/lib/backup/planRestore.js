@@ -1,10 +1,10 @@
 // Decides what a backup adds to the diary. Nothing is deleted, and no newer edit is overwritten.
+import { getId } from '../arrays';
 import { getNextSortValue } from '../diary/collections';
 import { createDrinkMatcher } from '../diary/drinkMatcher';
 import { normalizeName } from '../diary/names';
-import { buildTastingKey, getId, pairByKeys, pairDrinks } from '../import/pairing';
-
-const OPTIONAL_DRINK_FIELDS = ['producer', 'style', 'origin', 'abv', 'photoUri'];
+import { buildTastingKey, pairByKeys, pairDrinks } from '../import/pairing';
+import { mergeDrink, mergeTasting, reattachCollection } from './mergeEntities';
 
 // For tags and collections. `resolveId` maps an ID in the backup to the ID in the merged diary.
 function mergeNamedEntities(storedEntities, backupEntities) {
@@ -23,57 +23,62 @@ function mergeNamedEntities(storedEntities, backupEntities) {
   return { newEntities, resolveId: (id) => replacementIds.get(id) ?? id };
 }
 
-// Two records of one drink that were entered separately: the backup supplies what is missing.
-function fillMissingFields(stored, restored) {
-  const changes = {};
-  for (const field of OPTIONAL_DRINK_FIELDS) {
-    if (stored[field] === null && restored[field] !== null) changes[field] = restored[field];
-  }
-  if (stored.tagIds.length === 0 && restored.tagIds.length > 0) changes.tagIds = restored.tagIds;
-  const isUnedited = stored.updatedAt === stored.createdAt;
-  if (isUnedited && restored.isFavorite && !stored.isFavorite) changes.isFavorite = true;
-  return Object.keys(changes).length > 0 ? { ...stored, ...changes } : stored;
+// `pairs` maps entities of the backup to stored ones.
+function listUpdates(pairs, mergeEntity, addedIds) {
+  return [...pairs].flatMap(([restored, stored]) => {
+    const merged = mergeEntity(stored, restored, addedIds);
+    return merged === stored ? [] : [merged];
+  });
 }
 
-function mergeDrink(stored, restored) {
-  if (stored.id !== restored.id) return fillMissingFields(stored, restored);
-  return Date.parse(restored.updatedAt) > Date.parse(stored.updatedAt) ? restored : stored;
+function listUnpaired(backupEntities, pairs) {
+  return backupEntities.filter((entity) => !pairs.has(entity));
 }
 
-function planDrinks(storedDrinks, backupDrinks) {
+function planDrinks(storedDrinks, backupDrinks, addedIds) {
   const pairs = pairDrinks(storedDrinks, backupDrinks);
-  const updatedDrinks = [];
-  const replacementIds = new Map();
-  for (const [restored, stored] of pairs) {
-    const mergedDrink = mergeDrink(stored, restored);
-    if (mergedDrink !== stored) updatedDrinks.push(mergedDrink);
-    replacementIds.set(restored.id, stored.id);
-  }
+  const replacementIds = new Map([...pairs].map(([restored, stored]) => [restored.id, stored.id]));
   return {
-    newDrinks: backupDrinks.filter((drink) => !pairs.has(drink)),
-    updatedDrinks,
+    additions: listUnpaired(backupDrinks, pairs),
+    updates: listUpdates(pairs, mergeDrink, addedIds),
     resolveId: (id) => replacementIds.get(id) ?? id,
   };
 }
 
-function listUnpaired(storedEntities, backupEntities, keyBuilders) {
-  const pairs = pairByKeys(storedEntities, backupEntities, keyBuilders);
-  return backupEntities.filter((entity) => !pairs.has(entity));
+function planTastings(storedTastings, backupTastings) {
+  // Equal tastings have different IDs when one file was imported on two phones.
+  const pairs = pairByKeys(storedTastings, backupTastings, [getId, buildTastingKey]);
+  return {
+    additions: listUnpaired(backupTastings, pairs),
+    updates: listUpdates(pairs, mergeTasting),
+  };
 }
 
-function listNewWishlistItems(diary, backupDiary) {
+function planWishlist(diary, backupDiary, addedIds) {
   const pairs = pairDrinks(diary.wishlist, backupDiary.wishlist);
   const storedLibrary = createDrinkMatcher(diary.drinks);
   const backupLibrary = createDrinkMatcher(backupDiary.drinks);
   const isTriedSinceBackup = (item) =>
     storedLibrary.findMatch(item) && !backupLibrary.findMatch(item);
-  return backupDiary.wishlist.filter((item) => !pairs.has(item) && !isTriedSinceBackup(item));
+  return {
+    additions: listUnpaired(backupDiary.wishlist, pairs).filter(
+      (item) => !isTriedSinceBackup(item),
+    ),
+    updates: listUpdates(pairs, reattachCollection, addedIds),
+  };
 }
 
-/** Returns `{ additions, updatedDrinks }`; `additions` holds the new entities of each table. */
+/**
+ * Returns `{ additions, updates }`: the new entities of each table, and the `drinks`, `tastings`
+ * and `wishlist` items that replace stored ones.
+ */
 export function planRestore(diary, backupDiary) {
   const tags = mergeNamedEntities(diary.tags, backupDiary.tags);
   const collections = mergeNamedEntities(diary.collections, backupDiary.collections);
+  const addedIds = {
+    tags: new Set(tags.newEntities.map(getId)),
+    collections: new Set(collections.newEntities.map(getId)),
+  };
   const resolveCollection = (entity) => ({
     ...entity,
     collectionId: collections.resolveId(entity.collectionId),
@@ -83,27 +88,31 @@ export function planRestore(diary, backupDiary) {
     ...resolveCollection(drink),
     tagIds: [...new Set(drink.tagIds.map(tags.resolveId))],
   }));
-  const { newDrinks, updatedDrinks, resolveId } = planDrinks(diary.drinks, backupDrinks);
+  const drinks = planDrinks(diary.drinks, backupDrinks, addedIds);
   const backupTastings = backupDiary.tastings.map((tasting) => ({
     ...tasting,
-    drinkId: resolveId(tasting.drinkId),
+    drinkId: drinks.resolveId(tasting.drinkId),
   }));
+  const tastings = planTastings(diary.tastings, backupTastings);
+  const backupWishlist = backupDiary.wishlist.map(resolveCollection);
+  const wishlist = planWishlist(diary, { ...backupDiary, wishlist: backupWishlist }, addedIds);
 
-  const usedTagIds = new Set([...newDrinks, ...updatedDrinks].flatMap(({ tagIds }) => tagIds));
+  const usedTagIds = new Set(
+    [...drinks.additions, ...drinks.updates].flatMap(({ tagIds }) => tagIds),
+  );
   const sortOffset = getNextSortValue(diary.collections) - getNextSortValue([]);
   return {
-    updatedDrinks,
+    updates: { drinks: drinks.updates, tastings: tastings.updates, wishlist: wishlist.updates },
     additions: {
-      drinks: newDrinks,
-      // Equal tastings have different IDs when one file was imported on two phones.
-      tastings: listUnpaired(diary.tastings, backupTastings, [getId, buildTastingKey]),
+      drinks: drinks.additions,
+      tastings: tastings.additions,
       collections: collections.newEntities.map((collection) => ({
         ...collection,
         sort: collection.sort + sortOffset,
       })),
       tags: tags.newEntities.filter(({ id }) => usedTagIds.has(id)),
-      wishlist: listNewWishlistItems(diary, backupDiary).map(resolveCollection),
-      picks: listUnpaired(diary.picks, backupDiary.picks, [getId]),
+      wishlist: wishlist.additions,
+      picks: listUnpaired(backupDiary.picks, pairByKeys(diary.picks, backupDiary.picks, [getId])),
     },
   };
 }

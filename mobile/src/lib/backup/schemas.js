@@ -1,11 +1,12 @@
 // What a backup of format 1 may hold. Fields that are not listed here are dropped.
 import { MAX_ABV, MAX_NAME_LENGTH, MAX_RATING, MIN_RATING } from '@aftersip/common/limits';
+import { PICK_MODES } from '@aftersip/common/picks';
 import { z } from '@aftersip/common/zod';
 import { convertToMajorUnits, CURRENCY_CODES } from '../currencies';
 import { BUILT_IN_COLLECTIONS } from '../diary/collections';
 import { MAX_NOTES_LENGTH } from '../diary/formSchemas';
 import { PRICE_LIMIT } from '../numberInput';
-import { PICK_MODES } from '../picks/menuItems';
+import { THEME_PREFERENCES } from '../themePreferences';
 import { DIARY_TABLE_NAMES, FORMAT_NAME } from './format';
 
 const id = z.string().regex(/^[\w-]{1,64}$/);
@@ -63,6 +64,7 @@ export const ENTITY_SCHEMAS = {
       notes,
       tastedAt: z.iso.datetime({ offset: true }),
       createdAt: instant,
+      updatedAt: instant.optional(),
       isUndated: z.boolean().optional(),
     })
     .refine(hasValidPrice),
@@ -89,7 +91,7 @@ export const ENTITY_SCHEMAS = {
 };
 
 export const preferencesSchema = z.object({
-  theme: z.enum(['system', 'light', 'dark']),
+  theme: z.enum(THEME_PREFERENCES),
   currency,
   remindRate: z.boolean(),
   remindWishlist: z.boolean(),

@@ -10,12 +10,12 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 20_000;
 const HEADER_SEARCH_ROWS = 30;
 const CHUNK_LENGTH = 1_000_000;
-// Also matches the rules that people draw across a sheet.
+// Also matches the cells of a separator row, such as "---".
 const BLANK_CELL_PATTERN = /^[\s\-–—=_`]*$/;
 
 const isBlankCell = (cell) => BLANK_CELL_PATTERN.test(cell);
 
-// Papa Parse's own guess of the delimiter fails on a title row and on decimal commas.
+// Papa Parse's delimiter detection fails on a title row and on decimal commas.
 function listHeaderCandidates(text) {
   const sample = text.slice(0, HEADER_SEARCH_LENGTH);
   // Splitting at LF covers CRLF and a mix of both, because cells are trimmed.
@@ -50,7 +50,8 @@ function parseDataRows(text, { delimiter, newline, rowNumber: headerRowNumber })
   let rowNumber = 0;
   return new Promise((resolve, reject) => {
     function collectChunk({ data, errors }, parser) {
-      // A stray quote swallows the rows after it. An incomplete last row is parsed again.
+      // An unclosed quote merges all later rows into one cell. A chunk's incomplete last row is
+      // parsed again with the next chunk.
       const quoteError = errors.find(({ row }) => row < data.length || data.length === 0);
       if (quoteError) reject(new FileError('quotes', { row: rowNumber + quoteError.row + 1 }));
       for (const cells of data) {

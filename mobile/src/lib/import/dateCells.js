@@ -5,15 +5,11 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { getWallClockText } from '../dates';
 import { normalizeNumericCell } from './cells';
+import { isWord, MONTHS_PER_YEAR, splitDateTokens } from './monthNames';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 
 const MAX_CELL_LENGTH = 60;
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
-const MIN_MONTH_NAME_LENGTH = 3;
 // As in POSIX: 68 is 2068, and 69 is 1969.
 const TWO_DIGIT_YEAR_PIVOT = 69;
 // Spreadsheets count days from here.
@@ -26,21 +22,14 @@ const ORDERED_DAY_PATTERN = /^(\d{1,2})([-./ ]) ?(\d{1,2})[-./ ]+\d{2}/;
 const TIME_PATTERN =
   /[t ](\d{1,2}):(\d{2})(?::(\d{2})(?:[.,]\d+)?)? ?(?:([ap])\.?m\.?)? ?(z|utc|gmt)?(?:([+-]\d{2}):?(\d{2})?)?$/;
 const FILLER_WORD_PATTERN =
-  /^(?:st|nd|rd|th|of|at|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|[年月日년월일])$/;
+  /^(?:st|nd|rd|th|er|of|at|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|[年月日년월일])$/;
 const ISO_DAY_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;
 
 const padNumber = (value) => String(value).padStart(2, '0');
-const isWord = (token) => !/^\d/.test(token);
 
 function expandYear(year) {
   if (year.length !== 2) return year;
   return `${Number(year) < TWO_DIGIT_YEAR_PIVOT ? 20 : 19}${year}`;
-}
-
-// Returns 0 for an unknown word.
-function findMonthNumber(word) {
-  if (word.length < MIN_MONTH_NAME_LENGTH) return 0;
-  return MONTH_NAMES.findIndex((name) => name.startsWith(word)) + 1;
 }
 
 // Returns `[year, month, day]`, of which the last two can be absent.
@@ -52,13 +41,14 @@ function orderTokens(tokens, dateOrder) {
   return isMonthFirst ? [expandYear(third), first, second] : [expandYear(third), second, first];
 }
 
-function convertDayToIso(text, dateOrder) {
-  const allTokens = text.replace(COMPACT_DAY_PATTERN, '$1-$2-$3').match(/\d+|\p{L}+/gu) ?? [];
-  const tokens = allTokens.filter((token) => !FILLER_WORD_PATTERN.test(token));
+function convertDayToIso(text, { dateOrder, monthLookup }) {
+  const tokens = splitDateTokens(text.replace(COMPACT_DAY_PATTERN, '$1-$2-$3')).filter(
+    (token) => !FILLER_WORD_PATTERN.test(token) && !monthLookup.isLiteral(token),
+  );
   if (tokens.length > 3) return null;
 
   const [year, month = '1', day = '1'] = orderTokens(tokens, dateOrder);
-  const monthNumber = isWord(month) ? findMonthNumber(month) : month;
+  const monthNumber = isWord(month) ? monthLookup.findMonthNumber(month) : month;
   const isoDay = `${year}-${padNumber(monthNumber)}-${padNumber(day)}`;
   return ISO_DAY_PATTERN.test(isoDay) ? isoDay : null;
 }
@@ -85,14 +75,17 @@ function expandSerialNumber(text) {
   return getWallClockText(new Date(SERIAL_EPOCH + seconds * MS_PER_SECOND).toISOString());
 }
 
-/** Returns `{ value }`, an ISO date-time with an offset or null for a blank cell, or `{ error }`. */
-export function parseDateCell(cell, dateOrder) {
+/**
+ * Returns `{ value }`, an ISO date-time with an offset or null for a blank cell, or `{ error }`.
+ * `options` is `{ dateOrder, monthLookup }`.
+ */
+export function parseDateCell(cell, options) {
   const text = expandSerialNumber(normalizeNumericCell(cell)).toLowerCase();
   if (text === '') return { value: null };
   if (text.length > MAX_CELL_LENGTH) return { error: 'skipReasons.date' };
 
   const { dayText, time, offset } = splitTime(text);
-  const isoDay = convertDayToIso(dayText, dateOrder);
+  const isoDay = convertDayToIso(dayText, options);
   const isoText = `${isoDay}T${time}${offset}`;
   const date = isoDay && parseISO(isoText);
   if (!isValid(date)) return { error: 'skipReasons.date' };
@@ -107,7 +100,7 @@ export function inferDateOrder(cells, regionOrder) {
   if (matches.length === 0) return null;
 
   const countDays = (groupIndex) =>
-    matches.filter((match) => Number(match[groupIndex]) > MONTH_NAMES.length).length;
+    matches.filter((match) => Number(match[groupIndex]) > MONTHS_PER_YEAR).length;
   const dayFirstLead = countDays(1) - countDays(3);
   if (dayFirstLead !== 0) return dayFirstLead > 0 ? 'dayFirst' : 'monthFirst';
   // The regions that write dates with dots put the day first.

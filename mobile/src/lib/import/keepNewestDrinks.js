@@ -1,4 +1,5 @@
-// Reduces an import to what the free plan has room for.
+// Reduces an import to the remaining drink capacity of the free plan.
+import { getId } from '../arrays';
 
 function findLatestTimes(tastings) {
   const timesByDrinkId = new Map();
@@ -17,11 +18,11 @@ export function keepNewestDrinks(additions, capacity) {
 
   const timesByDrinkId = findLatestTimes(additions.tastings);
   const getTime = ({ id }) => timesByDrinkId.get(id) ?? 0;
-  // Reversing first puts the later row ahead on a tie, as in a sheet without dates.
+  // Reversing first ranks the later row first among equal times, as in a sheet without dates.
   const rankedDrinks = [...additions.drinks]
     .reverse()
     .sort((left, right) => getTime(right) - getTime(left));
-  const omittedIds = new Set(rankedDrinks.slice(capacity).map(({ id }) => id));
+  const omittedIds = new Set(rankedDrinks.slice(capacity).map(getId));
 
   const drinks = additions.drinks.filter(({ id }) => !omittedIds.has(id));
   const usedIds = new Set(

@@ -1,10 +1,8 @@
 // Pairs the entities of a file with those already stored. Pairs are one to one, so two entities
 // that the file keeps apart are never merged.
-import { groupBy } from '../arrays';
+import { getId, groupBy } from '../arrays';
 import { getWallClockText } from '../dates';
 import { buildDrinkKey, createDrinkMatcher } from '../diary/drinkMatcher';
-
-export const getId = ({ id }) => id;
 
 /**
  * Returns a Map from incoming to stored entities. Each of `keyBuilders` in turn pairs the

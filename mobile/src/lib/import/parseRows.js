@@ -4,10 +4,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { createTastingFormSchema, drinkFormSchema } from '../diary/formSchemas';
 import { splitTagNames } from '../export/csvFormat';
 import { mapInBatches } from './batches';
-import { joinCells, normalizeNumericCell } from './cells';
-import { createCollectionNameParser } from './collectionNames';
+import { joinCells, normalizeNumericCell, removePlaceholder } from './cells';
+import { createCollectionParser } from './collectionNames';
 import { inferDateOrder, parseDateCell } from './dateCells';
 import { getHeader } from './layout';
+import { createMonthLookup } from './monthNames';
 import { findCurrencyUnit, splitPrice } from './priceCells';
 import { inferRatingScale, parseRating } from './ratings';
 
@@ -32,13 +33,14 @@ function validateForm(schema, formValues) {
   return { field: path[0], error: format === 'datetime' ? 'skipReasons.date' : message };
 }
 
-function parseDrink(cells, { source, parseCollectionName }) {
+function parseDrink(cells, { source, parseCollection }) {
+  const collection = parseCollection(cells.collection ?? '');
   const result = validateForm(drinkRowSchema, {
     name: appendVintage(cells),
     producer: cells.producer ?? '',
-    collection: parseCollectionName(cells.collection ?? ''),
+    collection: collection.name,
     tags: { names: splitTagNames(cells.tags ?? ''), draft: '' },
-    style: cells.style || cells.broadStyle || '',
+    style: cells.style || removePlaceholder(cells.broadStyle ?? '') || collection.style || '',
     origin: joinCells([cells.origin, cells.country], ', '),
     abv: normalizeNumericCell(cells.abv ?? ''),
   });
@@ -54,7 +56,7 @@ function parseTasting(cells, context) {
   const rating = parseRating(cells.rating ?? '', context.ratingScale);
   if (rating.error) return { ...rating, field: 'rating' };
   const dateCell = cells.date ? joinCells([cells.date, cells.timeZone], ' ') : '';
-  const date = parseDateCell(dateCell, context.dateOrder);
+  const date = parseDateCell(dateCell, context);
   if (date.error) return { ...date, field: 'tastedAt' };
 
   const price = splitPrice(cells, context);
@@ -72,8 +74,9 @@ function parseTasting(cells, context) {
   return { value: hasDetails ? { ...result.value, isUndated: true } : null };
 }
 
-function findWishlistedTime(cells, tasting, { dateOrder, now }) {
-  const { value, error } = parseDateCell(cells.wishlistedDate ?? '', dateOrder);
+function findWishlistedTime(cells, tasting, context) {
+  const { now } = context;
+  const { value, error } = parseDateCell(cells.wishlistedDate ?? '', context);
   if (value === null || tasting?.rating) return null;
   return error ? now : new Date(Math.min(Date.parse(value), now));
 }
@@ -124,7 +127,8 @@ export async function parseRows({ layout, rows }, options, onProgress) {
     priceHeaderUnit: findCurrencyUnit(getHeader(layout, 'price')),
     startOfToday: formatISO(startOfDay(options.now)),
     tastingSchema: createTastingFormSchema(options.groupSeparator),
-    parseCollectionName: createCollectionNameParser(layout, options),
+    monthLookup: createMonthLookup(options.languageTags),
+    parseCollection: createCollectionParser(layout, options),
   };
   const parsedRows = await mapInBatches(rows, (row) => parseRow(row, context), onProgress);
   return {

@@ -1,14 +1,10 @@
 // The third step of an import: from valid rows to the entities that the diary lacks.
+import { getId } from '../arrays';
 import { BUILT_IN_COLLECTIONS, getNextSortValue } from '../diary/collections';
 import { createDrinkMatcher } from '../diary/drinkMatcher';
 import { buildDrink, buildTasting, buildWishlistItem } from '../diary/entities';
 import { normalizeName } from '../diary/names';
-import {
-  buildTastingContentKey,
-  buildTastingKey,
-  buildTastingTimeKey,
-  pairByKeys,
-} from './pairing';
+import { findDuplicateTastings } from './duplicateTastings';
 import { resolveDrinks } from './resolveDrinks';
 
 function createNameRegistry(storedEntities, generateId) {
@@ -23,23 +19,6 @@ function createNameRegistry(storedEntities, generateId) {
     return idsByName.get(key);
   }
   return { newEntities, resolveId };
-}
-
-// Each stored tasting accounts for one row only, so two identical rows both import, once.
-function findDuplicateTastings(storedTastings, tastings) {
-  // The time alone still identifies a tasting that was edited after an earlier import.
-  const datedPairs = pairByKeys(
-    storedTastings,
-    tastings.filter(({ isUndated }) => !isUndated),
-    [buildTastingKey, buildTastingTimeKey],
-  );
-  const pairedTastings = new Set(datedPairs.values());
-  const undatedPairs = pairByKeys(
-    storedTastings.filter((tasting) => !pairedTastings.has(tasting)),
-    tastings.filter(({ isUndated }) => isUndated),
-    [buildTastingContentKey],
-  );
-  return new Set([...datedPairs.keys(), ...undatedPairs.keys()]);
 }
 
 function planLibrary(rows, diary, { collections, tags, generateId, now }) {
@@ -58,7 +37,7 @@ function planLibrary(rows, diary, { collections, tags, generateId, now }) {
   const tastings = [...tastingsByRow.values()];
   const duplicates = findDuplicateTastings(diary.tastings, tastings);
 
-  const newDrinkIds = new Set(drinks.map(({ id }) => id));
+  const newDrinkIds = new Set(drinks.map(getId));
   const isDuplicateRow = (row) =>
     row.tasting ? duplicates.has(tastingsByRow.get(row)) : !newDrinkIds.has(idsByRow.get(row));
   return {

@@ -1,4 +1,5 @@
 // The first step of an import: from a file to rows of text, keyed by field.
+import { resolveAmbiguousColumns } from './ambiguousColumns';
 import { mapInBatches } from './batches';
 import { readCsvTable } from './csvTable';
 import { FileError } from './FileError';
@@ -35,9 +36,11 @@ export async function readTable(file, { fieldLabels }, onProgress) {
   if (!/\S/.test(text)) throw new FileError('empty');
 
   const readRawTable = isJsonText(text) ? readJsonTable : readCsvTable;
-  const { layout, rows, getCell } = await readRawTable(text, listSources(fieldLabels));
+  const rawTable = await readRawTable(text, listSources(fieldLabels));
+  const { rows, getCell } = rawTable;
   if (rows.length === 0) throw new FileError('empty');
   if (rows.length > MAX_IMPORT_ROWS) throw new FileError('tooManyRows', { limit: MAX_IMPORT_ROWS });
+  const layout = resolveAmbiguousColumns(rawTable, fieldLabels);
 
   function extractFields(row) {
     const cells = {};

@@ -1,7 +1,9 @@
 // Chooses a file from another app or a spreadsheet, previews it, and imports it.
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import useServices from '../../hooks/useServices';
 import { useFormatters } from '../../i18n/FormattersContext';
+import { getRegionTag } from '../../lib/formatters';
 import { buildImportLocale } from '../../lib/import/importLocale';
 import { readTable } from '../../lib/import/readTable';
 import { prepareImport } from '../../store/thunks/importExport';
@@ -10,9 +12,11 @@ import TransferLayout from './TransferLayout';
 import useFileTransfer from './useFileTransfer';
 
 export default function ImportScreen() {
-  const { t } = useTranslation();
+  const { i18n, t } = useTranslation();
   const dispatch = useDispatch();
-  const locale = buildImportLocale(t, useFormatters());
+  const { system } = useServices();
+  const languageTags = [i18n.language, getRegionTag(system.getLocales()[0])];
+  const locale = buildImportLocale(t, useFormatters(), languageTags);
 
   async function previewTable(table, overrides, onProgress) {
     return { table, ...(await dispatch(prepareImport(table, { locale, overrides, onProgress }))) };

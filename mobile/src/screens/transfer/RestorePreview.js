@@ -13,10 +13,15 @@ export default function RestorePreview({ transfer, includesSettings, onIncludesS
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { formatDate } = useFormatters();
-  const { backup, photoUris, updatedDrinks } = transfer.preview;
-  const additions = { ...transfer.preview.additions, photos: photoUris };
-  const hasUpdates = updatedDrinks.length > 0;
-  const commit = (onProgress) => dispatch(restoreBackup(backup, { includesSettings, onProgress }));
+  const { backup, photoUris, updates } = transfer.preview;
+  const additions = {
+    ...transfer.preview.additions,
+    tastings: [...transfer.preview.additions.tastings, ...updates.tastings],
+    photos: photoUris,
+  };
+  const hasDrinkUpdates = updates.drinks.length > 0;
+  const commitRestore = (onProgress) =>
+    dispatch(restoreBackup(backup, { includesSettings, onProgress }));
   return (
     <>
       <ScreenScrollView gap="lg">
@@ -36,14 +41,14 @@ export default function RestorePreview({ transfer, includesSettings, onIncludesS
         </RowGroup>
         <AdditionCounts
           additions={additions}
-          footnote={hasUpdates && t('restore.updatedDrinks', { total: updatedDrinks.length })}
+          footnote={hasDrinkUpdates && t('restore.updatedDrinks', { total: updates.drinks.length })}
         />
       </ScreenScrollView>
       <ScreenFooter>
         <Button
           label={t('restore.submit')}
-          disabled={!hasAdditions(additions) && !hasUpdates && !includesSettings}
-          onPress={() => transfer.savePreview(commit)}
+          disabled={!hasAdditions(additions) && !hasDrinkUpdates && !includesSettings}
+          onPress={() => transfer.savePreview(commitRestore)}
         />
       </ScreenFooter>
     </>

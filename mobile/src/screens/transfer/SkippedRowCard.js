@@ -1,4 +1,4 @@
-// A row that will not be imported: where it is, which cell is at fault, and why.
+// A row that will not be imported: its number, the invalid cell and the reason.
 import { MAX_NAME_LENGTH } from '@aftersip/common/limits';
 import { useTranslation } from 'react-i18next';
 import { Card, Stack, Text } from '../../components/ui';

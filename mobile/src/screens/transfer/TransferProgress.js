@@ -1,15 +1,12 @@
 // Fills the screen while a file is read or saved.
-import { useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ProgressBar, Stack, Text } from '../../components/ui';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { spacing, useTheme } from '../../theme';
 
 export default function TransferProgress({ label, fraction }) {
   const { colors } = useTheme();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+  useAnnouncement(label);
 
   return (
     <Stack grows gap="lg" style={styles.container}>

@@ -27,7 +27,7 @@ export default function useFileTransfer({ buildPreview, successMessage }) {
 
   useEffect(() => () => file?.release(), [file]);
 
-  // The user stays until the save ends, so that a failure cannot go unseen.
+  // Navigation is blocked until the save ends, so that a failure is always displayed.
   usePreventRemove(phase === PHASES.saving, () => {});
 
   useEffect(() => {
@@ -66,10 +66,10 @@ export default function useFileTransfer({ buildPreview, successMessage }) {
     await loadPreview((onProgress) => buildPreview(pickedFile, onProgress));
   }
 
-  /** `commit(onProgress)` resolves with null if the user backed out. */
-  function commitAndLeave(commit) {
+  /** `commitPreview(onProgress)` resolves with null if the user cancelled. */
+  function saveAndCloseScreen(commitPreview) {
     return runPhase(PHASES.saving, async () => {
-      if ((await commit(setFraction)) === null) return;
+      if ((await commitPreview(setFraction)) === null) return;
       haptics.playSuccess();
       showToast(successMessage);
       setIsSaved(true);
@@ -78,7 +78,7 @@ export default function useFileTransfer({ buildPreview, successMessage }) {
 
   const [chooseFile] = useAsyncAction(pickAndPreviewFile, { errorKey: PHASES.reading.errorKey });
   const [replacePreview] = useAsyncAction(loadPreview);
-  const [savePreview] = useAsyncAction(commitAndLeave);
+  const [savePreview] = useAsyncAction(saveAndCloseScreen);
   return {
     fileName: file?.name,
     preview,

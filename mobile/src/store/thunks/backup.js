@@ -12,47 +12,62 @@ import { releasePhotos } from './photos';
 
 const listPhotoUris = (drinks) => drinks.map(({ photoUri }) => photoUri).filter(Boolean);
 
+/** Rejects and shares nothing if "Delete all data" runs before the archive is complete. */
 export function shareBackup(onProgress) {
   return async (_dispatch, getState, { services: { analytics, documents, photos } }) => {
     const now = new Date();
     const content = { diary: selectDiary(getState()), settings: selectSettings(getState()), now };
 
+    function assertLibraryExists() {
+      const drinkCount = content.diary.drinks.length;
+      if (drinkCount > 0 && selectDrinks(getState()).length === 0) {
+        throw new Error(`Library with drinkCount=${drinkCount} was deleted during the backup`);
+      }
+    }
+
     // One missing photo file must not prevent a backup of everything else.
     const readPhoto = (photoUri) =>
       photos.readPhoto(photoUri).catch(async (error) => {
+        assertLibraryExists();
         if ((await photos.listPhotos()).includes(photoUri)) throw error;
         return null;
       });
 
-    await documents.shareDocument(
-      { name: `aftersip-backup-${getLocalDay(now)}.zip`, mimeType: 'application/zip' },
-      (writeBytes) => writeBackup(content, { readPhoto, writeBytes, onProgress }),
-    );
+    async function writeContent(writeBytes) {
+      await writeBackup(content, { readPhoto, writeBytes, onProgress });
+      assertLibraryExists();
+    }
+
+    const name = `aftersip-backup-${getLocalDay(now)}.zip`;
+    await documents.shareDocument({ name, mimeType: 'application/zip' }, writeContent);
     analytics.trackEvent('backup_created');
   };
 }
 
-/** `backup` is the result of readBackup. Resolves with `{ additions, updatedDrinks, photoUris }`. */
+/** `backup` is the result of readBackup. Resolves with `{ additions, updates, photoUris }`. */
 export function previewRestore(backup) {
   return async (_dispatch, getState, { services }) => {
     const storedUris = new Set(await services.photos.listPhotos());
     const diary = selectDiary(getState());
-    const { additions, updatedDrinks } = planRestore(diary, backup.diary);
+    const { additions, updates } = planRestore(diary, backup.diary);
     const usedUris = new Set(
-      listPhotoUris([...diary.drinks, ...additions.drinks, ...updatedDrinks]),
+      listPhotoUris([...diary.drinks, ...additions.drinks, ...updates.drinks]),
     );
     const photoUris = listPhotoUris(backup.diary.drinks).filter(
       (photoUri) => usedUris.has(photoUri) && !storedUris.has(photoUri),
     );
-    return { additions, updatedDrinks, photoUris };
+    return { additions, updates, photoUris };
   };
 }
 
 function mergeBackup({ diary, preferences }, includesSettings) {
   return (dispatch, getState) => {
-    const { additions, updatedDrinks } = planRestore(selectDiary(getState()), diary);
-    const drinks = [...additions.drinks, ...updatedDrinks];
-    dispatch(diaryActions.entitiesMerged({ ...additions, drinks }));
+    const { additions, updates } = planRestore(selectDiary(getState()), diary);
+    const entitiesByTable = { ...additions };
+    for (const [tableName, entities] of Object.entries(updates)) {
+      entitiesByTable[tableName] = [...additions[tableName], ...entities];
+    }
+    dispatch(diaryActions.entitiesMerged(entitiesByTable));
     if (!includesSettings) return;
     // An opt-out on either side stays in force.
     const analyticsOn = preferences.analyticsOn && selectSettings(getState()).analyticsOn;

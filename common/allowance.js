@@ -84,9 +84,7 @@ function recordPick(usage, { now }) {
 
 module.exports = {
   FREE_INITIAL_PICKS,
-  FREE_SCANS_PER_DAY,
   INITIAL_USAGE,
-  PICK_INTERVAL_DAYS,
   PREMIUM_ALLOWANCE,
   computeAllowance,
   isTodaySomewhere,

@@ -2,11 +2,12 @@
 const { z } = require('zod');
 
 const { MAX_ABV, MAX_CONTEXT_DRINKS, MAX_NAME_LENGTH, MAX_RATING } = require('./limits');
+const { PICK_MODES } = require('./picks');
 
 // Lower-cased, so that both spellings of one UUID share a quota.
 const installIdSchema = z.guid('Expected a UUID').toLowerCase();
 const localDateSchema = z.iso.date('Expected a calendar day as YYYY-MM-DD');
-const pickModeSchema = z.enum(['solid', 'new']);
+const pickModeSchema = z.enum(PICK_MODES);
 
 // The context only guides the ranking, so long text is truncated and an impossible ABV is treated
 // as unknown rather than failing the pick.

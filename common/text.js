@@ -23,6 +23,12 @@ const LETTER_REPLACEMENTS = {
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
+// The code point of zero in the Arabic, Persian, Indic and South-East Asian digit blocks.
+const ZERO_CODE_POINTS = [
+  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
+  0x1040, 0x17e0,
+];
+
 /** Returns `text` in lower case without accents: "Crème de Mûre" becomes "creme de mure". */
 function foldText(text) {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
@@ -42,4 +48,14 @@ function buildNameKey(name) {
   return foldedName.replace(SEPARATOR_PATTERN, '') || foldedName.trim();
 }
 
-module.exports = { buildNameKey, foldText };
+function convertDigitToAscii(character) {
+  const codePoint = character.codePointAt(0);
+  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
+  return zero ? String(codePoint - zero) : character;
+}
+
+function convertDigitsToAscii(text) {
+  return text.replace(/[^ -~]/g, convertDigitToAscii);
+}
+
+module.exports = { buildNameKey, convertDigitsToAscii, foldText };

@@ -34,7 +34,7 @@ const SCREENSHOTS = [
 ];
 
 async function main() {
-  const { url, stop } = await startPreview();
+  const { url, stopPreview } = await startPreview();
   const browser = await chromium.launch(launchOptions);
   try {
     for (const { name, colorScheme, openScreen } of SCREENSHOTS) {
@@ -47,7 +47,7 @@ async function main() {
     }
   } finally {
     await browser.close();
-    await stop();
+    await stopPreview();
   }
 }
 

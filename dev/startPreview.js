@@ -21,7 +21,7 @@ function waitForPort(apiProcess) {
   });
 }
 
-/** Resolves with `{ url, stop }`. WEB_EXPORT_DIRECTORY names an existing export to reuse. */
+/** Resolves with `{ url, stopPreview }`. WEB_EXPORT_DIRECTORY names an existing export to reuse. */
 async function startPreview() {
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'aftersip-preview-'));
   const webDirectory = process.env.WEB_EXPORT_DIRECTORY ?? path.join(temporaryDirectory, 'web');
@@ -42,14 +42,14 @@ async function startPreview() {
   const webServer = express().use(express.static(webDirectory)).listen(0, HOST);
   await once(webServer, 'listening');
 
-  async function stop() {
+  async function stopPreview() {
     webServer.close();
     apiProcess.kill();
     await apiExit;
     rmSync(temporaryDirectory, { recursive: true });
   }
 
-  return { url: `http://${HOST}:${webServer.address().port}/?apiPort=${apiPort}`, stop };
+  return { url: `http://${HOST}:${webServer.address().port}/?apiPort=${apiPort}`, stopPreview };
 }
 
 module.exports = { startPreview };

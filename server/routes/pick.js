@@ -1,5 +1,6 @@
 // POST /pick: recommends a drink from a photographed or pasted menu.
 const { MAX_MENU_TEXT_LENGTH } = require('@aftersip/common/limits');
+const { MAX_ALTERNATIVES } = require('@aftersip/common/picks');
 const { pickRequestSchema } = require('@aftersip/common/schemas');
 const { Router } = require('express');
 
@@ -7,8 +8,6 @@ const { ApiError } = require('../lib/errors');
 const { validatePhoto } = require('../lib/photo');
 const { attachAbortSignal } = require('../middleware/abortSignal');
 const { parseDatedInput, requireInstallId } = require('../middleware/validation');
-
-const MAX_ALTERNATIVES = 2;
 
 async function validateMenu({ photo, menuText }) {
   if (Boolean(photo) === Boolean(menuText)) {
@@ -28,7 +27,7 @@ function createPickRouter({ parseUpload, quota, reader, parser, getNow }) {
     return {
       choice: picks[0],
       alternatives: picks.slice(1, 1 + MAX_ALTERNATIVES),
-      menuItems: picks.map(({ reason, ...item }) => item),
+      menuItems: picks,
     };
   }
 

@@ -1,5 +1,5 @@
 import { createI18n } from '@aftersip/mobile/src/i18n/createI18n';
-import AxeBuilder from '@axe-core/playwright';
+import { listSeriousViolations } from './support/axe';
 import { expect, test } from './support/fixtures';
 import { createScreenTour } from './support/screenTour';
 
@@ -18,11 +18,7 @@ function listSmallTargets(minSize) {
 
 function createAuditTour(app) {
   return createScreenTour(app, t, async (screenName) => {
-    const { violations } = await new AxeBuilder({ page: app.page }).analyze();
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-    expect.soft(seriousViolations, screenName).toEqual([]);
+    expect.soft(await listSeriousViolations(app.page), screenName).toEqual([]);
     expect.soft(await app.page.evaluate(listSmallTargets, MIN_TARGET_SIZE), screenName).toEqual([]);
   });
 }

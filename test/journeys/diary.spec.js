@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { renderLabelPhoto } from './support/photos';
 import { completeOnboarding, expectFigures } from './support/steps';
 
 const HARBOR_IPA = {
@@ -60,6 +61,14 @@ test.describe("on a drink's screen", () => {
     await expect(app.getText('6.0')).toBeVisible();
   });
 
+  test('tapping two tastings at once does not copy one over the other', async ({ app }) => {
+    await app.getByRole('button', /Rated 6/).waitFor();
+    await app.getByRole('button', /Rated/).evaluateAll(async (cards) => {
+      for (const card of cards) await new Promise(requestAnimationFrame).then(() => card.click());
+    });
+    await expect(app.page.getByRole('slider')).toHaveAttribute('aria-valuenow', '6');
+  });
+
   test('a tasting can be deleted', async ({ app }) => {
     await app.pressButton(/Rated 9/);
     await app.pressButton('Delete');
@@ -109,6 +118,27 @@ test('a collection created from the editor is chosen', async ({ app }) => {
   await expect(app.getByRole('radio', 'Cider')).toBeChecked();
 });
 
+test('saving waits for a photo that is still being encoded', async ({ app, page }) => {
+  await app.openWithDiary();
+  await app.openAddAction('Enter manually');
+  await app.chooseOption('Beer');
+  await app.fillFields({ Name: 'Harbor IPA' });
+  await page.evaluate(() => {
+    const { photos } = globalThis.aftersipServices;
+    const { importPhoto } = photos;
+    photos.importPhoto = (uri) =>
+      new Promise((resolve) => (globalThis.finishEncoding = () => resolve(importPhoto(uri))));
+  });
+  await app.pressButton('Add photo');
+  await app.choosePhoto(await renderLabelPhoto());
+  await page.waitForFunction(() => Boolean(globalThis.finishEncoding));
+  await app.pressButton('Save');
+  await page.evaluate(() => globalThis.finishEncoding());
+  await app.saveTasting();
+  await app.pressButton(/^Harbor IPA/);
+  await expect(app.getByRole('img', 'Photo')).toBeVisible();
+});
+
 test('dragging a sheet down dismisses it', async ({ app, page }) => {
   await app.openWithDiary();
   await app.pressButton('Add');
@@ -144,6 +174,15 @@ test.describe('a drink saved as Crème de Mûre', () => {
     await app.fillFields({ Name: 'creme de mure' });
     await app.pressButton('Save');
     await expect(app.getDialog()).toContainText('“Crème de Mûre” is already in your library');
+  });
+
+  test('gains the details that were typed before it was chosen', async ({ app }) => {
+    await app.openAddAction('Enter manually');
+    await app.fillFields({ Origin: 'Dijon', Name: 'creme de mure' });
+    await app.pressButton('Add a tasting to it');
+    await app.saveTasting();
+    await app.pressButton(/^Crème de Mûre/);
+    await expect(app.getText('Dijon')).toBeVisible();
   });
 
   test('is offered instead of a duplicate', async ({ app }) => {

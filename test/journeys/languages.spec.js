@@ -35,7 +35,7 @@ test('choosing Hebrew in Settings lays the tabs out from right to left', async (
   await app.openWithDiary();
   await app.openTab('Settings');
   await app.pressButton('Language System');
-  await app.chooseOption('עברית');
+  await Promise.all([app.page.waitForEvent('load'), app.chooseOption('עברית')]);
   expect(await getTabPosition('tabs.library')).toBeGreaterThan(
     await getTabPosition('tabs.settings'),
   );

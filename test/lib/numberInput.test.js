@@ -83,12 +83,12 @@ describe('parsePrice', () => {
   });
 
   test('gives an error or a whole, non-negative amount for any text', () => {
-    const garbage = fc.oneof(
+    const textArbitrary = fc.oneof(
       fc.string({ unit: 'binary' }),
       fc.string({ unit: fc.constantFrom(..."019.,' -€٦") }),
     );
     fc.assert(
-      fc.property(garbage, (text) => {
+      fc.property(textArbitrary, (text) => {
         const { value, error } = parsePrice(text, 'EUR');
         expect(Boolean(error) || value === null || (Number.isInteger(value) && value >= 0)).toBe(
           true,

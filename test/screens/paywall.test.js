@@ -39,25 +39,25 @@ describe('Paywall', () => {
     await pressText('Get Premium');
   }
 
-  async function subscribe(purchaseOutcome) {
+  async function pressSubscribe(purchaseOutcome) {
     await startApp({ purchaseOutcome });
     await openPaywall();
     await pressText(SUBSCRIBE_TEXT);
   }
 
   test('shows a store error', async () => {
-    await subscribe('error');
+    await pressSubscribe('error');
     expect(screen.getByText(/store couldn’t complete that/)).toBeOnTheScreen();
   });
 
   test('stays open without an error after a cancelled purchase', async () => {
-    await subscribe('cancelled');
+    await pressSubscribe('cancelled');
     expect(screen.getByText(SUBSCRIBE_TEXT)).toBeOnTheScreen();
     expect(screen.queryByText(/store couldn’t complete that/)).toBeNull();
   });
 
   test('closes when a pending purchase is approved', async () => {
-    await subscribe('pending');
+    await pressSubscribe('pending');
     expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
     await advanceTime(PENDING_APPROVAL_DELAY_MS);
     await settleApp();

@@ -105,7 +105,7 @@ describe('a rendering error', () => {
   test('is reported after the restart', async () => {
     const services = await crashDrinkDetail();
     await restartApp(services);
-    await services.analytics.flush();
+    await services.analytics.flushEvents();
     expect(services.api.listRequests('sendEvents')[0].events).toContainEqual({
       name: 'crash',
       properties: expect.objectContaining({ errorClass: 'TypeError', isFatal: true }),

@@ -49,7 +49,7 @@ describe('events', () => {
     const analytics = await startAnalytics();
     api.setNextResponse('sendEvents', { errorCode: 'unreachable' });
     analytics.trackEvent('app_opened');
-    await analytics.flush();
+    await analytics.flushEvents();
     analytics.trackEvent('csv_exported');
     expect((await listSentBatches()).at(-1)).toEqual(['app_opened', 'csv_exported']);
   });
@@ -60,7 +60,7 @@ describe('events', () => {
     await analytics.setEnabled(false);
     analytics.trackEvent('csv_exported');
     await analytics.setEnabled(true);
-    await analytics.flush();
+    await analytics.flushEvents();
     expect(await listSentBatches()).toEqual([]);
   });
 });

@@ -51,6 +51,11 @@ test.each([
   expect(readImage(photos.resolvePhotoUri(photoUri))).toEqual({ ...expectedSize, format: 'jpeg' });
 });
 
+test('the full-size original is deleted from the cache', async () => {
+  await importPhoto();
+  expect(Paths.cache.list()).toEqual([]);
+});
+
 test('a photo gets a thumbnail', async () => {
   const thumbnail = readImage(photos.resolveThumbnailUri(await importPhoto()));
   expect(thumbnail).toMatchObject({ width: 256, height: 192 });

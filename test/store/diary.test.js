@@ -11,6 +11,7 @@ import { addMenuItemToWishlist, orderMenuItem } from '@aftersip/mobile/src/store
 import { requestPick } from '@aftersip/mobile/src/store/thunks/recognition';
 import { syncReminders } from '@aftersip/mobile/src/store/thunks/reminders';
 import { deleteAllData, updateSettings } from '@aftersip/mobile/src/store/thunks/settings';
+import { createTasting } from '@aftersip/mobile/src/store/thunks/tastings';
 import {
   convertWishlistItem,
   createWishlistItem,
@@ -109,6 +110,23 @@ describe('the same-drink rule', () => {
       drinkId: getDiary().drinks[0].id,
       isNewDrink: false,
     });
+  });
+
+  test('"I ordered it" keeps the producer and collection of a wishlist item', async () => {
+    const item = { name: 'Midnight Oat Stout', producer: 'Old Mill', collectionId: 'other' };
+    const { dispatch, getDiary } = await openTestStore({ wishlist: [item] });
+    const pick = await dispatch(requestPick({ mode: 'solid', menuText: 'Beer' }));
+    await dispatch(orderMenuItem(pick, pick.choice));
+    expect(getDiary().drinks).toMatchObject([item]);
+  });
+
+  test('a tasting takes its drink off the wishlist', async () => {
+    const { dispatch, getDiary } = await openTestStore({
+      drinks: [{ name: 'Barolo' }],
+      wishlist: [{ name: 'barolo' }, { name: 'Chablis' }],
+    });
+    await dispatch(createTasting(getDiary().drinks[0].id, TASTING));
+    expect(getDiary().wishlist).toMatchObject([{ name: 'Chablis' }]);
   });
 
   test('saving an alternative twice gives one wishlist item, with its own reason', async () => {

@@ -102,6 +102,14 @@ describe('purchases', () => {
     expect(getState().entitlement.premium).toBe(false);
   });
 
+  test('a slow refresh does not undo a purchase', async () => {
+    const { dispatch, getState, services } = await openTestStore();
+    const freeEntitlement = await services.api.getEntitlement();
+    services.api.getEntitlement = () => dispatch(purchasePremium()).then(() => freeEntitlement);
+    await dispatch(refreshEntitlement());
+    expect(getState().entitlement.premium).toBe(true);
+  });
+
   test('restoring without a purchase finds none', async () => {
     const { dispatch } = await openTestStore();
     expect(await dispatch(restorePremium())).toBe('notFound');

@@ -12,6 +12,7 @@ export function createMemoryFiles(documentsUri = 'file:///documents') {
     deleteFile: async (path) => bytesByPath.delete(path),
     deleteDirectory: async (directory) =>
       listPaths(directory).forEach((path) => bytesByPath.delete(path)),
+    deleteTemporaryFile: async () => {},
     clearCacheDirectory: async () => {},
     listFiles: async (directory) => listPaths(directory),
 

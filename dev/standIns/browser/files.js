@@ -24,6 +24,7 @@ export function createBrowserFiles() {
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes])),
     moveFile: async (sourceUri, path) => writeBlob(path, await (await fetch(sourceUri)).blob()),
     deleteDirectory: (directory) => Promise.all(listPaths(directory).map(deleteFile)),
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     clearCacheDirectory: async () => {},
     listFiles: async (directory) => listPaths(directory),
     buildUploadPart: async (path) =>

@@ -1,15 +1,14 @@
-// What happens when the app starts, comes to the foreground and leaves it.
+// What happens when the app starts, comes to the foreground and leaves it. Failures are not shown:
+// the user asked for none of this work, and each part is repeated at the next start.
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { ignoreFailure } from '../lib/errors';
 import { selectSettings } from '../store/selectors/device';
 import { confirmPurchase, refreshEntitlement } from '../store/thunks/entitlement';
 import { deleteOrphanPhotos } from '../store/thunks/photos';
 import { updateSettings } from '../store/thunks/settings';
 import useAppStateListener from './useAppStateListener';
 import useServices from './useServices';
-
-// The user asked for none of this work, and each part is repeated at the next start.
-const ignoreFailure = (promise) => promise.catch(() => {});
 
 export default function useAppLifecycle() {
   const dispatch = useDispatch();
@@ -46,5 +45,5 @@ export default function useAppLifecycle() {
   );
 
   useAppStateListener('active', recordAppOpened);
-  useAppStateListener('background', analytics.flush);
+  useAppStateListener('background', analytics.flushEvents);
 }

@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useAsyncAction from './useAsyncAction';
 import useConfirmation from './useConfirmation';
+import useRouteDispatch from './useRouteDispatch';
 import useServices from './useServices';
 
 /**
@@ -21,12 +22,14 @@ export default function useEditorForm({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatchForRoute = useRouteDispatch();
   const { haptics } = useServices();
   const requestConfirmation = useConfirmation();
   // The resolver for zod would add a second build of zod to the bundle.
   const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const isFinishedRef = useRef(false);
+  const pendingInputRef = useRef(null);
 
   function confirmDiscard() {
     return requestConfirmation({
@@ -44,25 +47,41 @@ export default function useEditorForm({
   /** Leaves without asking about unsaved changes. */
   function finishEditing(navigationAction) {
     isFinishedRef.current = true;
-    navigation.dispatch(navigationAction);
+    dispatchForRoute(navigationAction);
   }
 
-  async function saveValues(values) {
-    const navigationAction = await onSave(values);
+  /** For a field whose value is still being prepared, such as a photo that is being encoded. */
+  function delaySubmitUntil(promise) {
+    pendingInputRef.current = promise;
+    return promise;
+  }
+
+  async function saveValues(values, saveHandler) {
+    const navigationAction = await saveHandler(values);
     if (!navigationAction) return;
     haptics.playSuccess();
     finishEditing(navigationAction);
   }
 
-  const [submit, isSaving] = useAsyncAction(
-    async () => {
+  const [submitWith, isSaving] = useAsyncAction(
+    async (saveHandler) => {
       // Save stays on screen while the editor slides away.
       if (isFinishedRef.current) return;
       setHasSaveFailed(false);
-      await form.handleSubmit(saveValues)();
+      await Promise.allSettled([pendingInputRef.current]);
+      await form.handleSubmit((values) => saveValues(values, saveHandler))();
     },
     { onError: () => setHasSaveFailed(true) },
   );
 
-  return { control: form.control, finishEditing, hasSaveFailed, isSaving, submit };
+  return {
+    control: form.control,
+    delaySubmitUntil,
+    finishEditing,
+    hasSaveFailed,
+    isSaving,
+    setValue: form.setValue,
+    submitForm: () => submitWith(onSave),
+    submitWith,
+  };
 }

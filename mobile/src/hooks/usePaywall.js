@@ -1,4 +1,4 @@
-// Interrupts an action with the Paywall, and lets it carry on afterwards.
+// Interrupts an action with the Paywall, and resumes it afterwards.
 import { useStore } from 'react-redux';
 import { DrinkLimitError } from '../lib/errors';
 import { selectHasPremium, selectRemainingUses } from '../store/selectors/device';

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 import { selectPendingPhotoUri } from '../store/selectors/device';
-import { deletePendingPhoto, savePendingPhoto } from '../store/thunks/photos';
+import { detachPendingPhoto, releasePhotos, savePendingPhoto } from '../store/thunks/photos';
 import useAsyncAction from './useAsyncAction';
 import useMeteredRequest from './useMeteredRequest';
 import useSaveChange from './useSaveChange';
@@ -24,6 +24,9 @@ export default function usePhotoRequest({ quota, buildThunk, onResponse }) {
     setMessageKey(null);
     const response = await sendRequest((signal) => buildThunk({ photoUri: sentPhotoUri, signal }));
     setMessageKey(response.messageKey);
+    // Once the server has read a photo, a retry would give the same answer.
+    const isRead = response.outcome === 'success' || response.outcome === 'not_found';
+    if (isRead) await saveChange(detachPendingPhoto(quota));
     await onResponse(response, sentPhotoUri);
   });
 
@@ -34,7 +37,8 @@ export default function usePhotoRequest({ quota, buildThunk, onResponse }) {
   }
 
   async function discardPhoto() {
-    if (!(await saveChange(deletePendingPhoto(quota)))) return;
+    if (!(await saveChange(detachPendingPhoto(quota)))) return;
+    await dispatch(releasePhotos([photoUri]));
     setPhotoUri(null);
     setMessageKey(null);
   }

@@ -1,5 +1,7 @@
 // Immutable operations on arrays of entities.
 
+export const getId = ({ id }) => id;
+
 /** Returns `entities` with `entity` in place of the one that has its `id`, or appended. */
 export function upsertById(entities, entity) {
   const index = entities.findIndex(({ id }) => id === entity.id);

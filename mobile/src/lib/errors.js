@@ -23,3 +23,7 @@ export class ApiError extends Error {
     this.allowance = allowance;
   }
 }
+
+export function ignoreFailure(promise) {
+  return promise.catch(() => {});
+}

@@ -1,6 +1,7 @@
 // Parses prices and percentages as people type them, in any locale and script.
 // Each parser returns `{ value }`, or `{ error }` with a translation key.
 import { MAX_ABV } from '@aftersip/common/limits';
+import { convertDigitsToAscii } from '@aftersip/common/text';
 import { CURRENCIES } from './currencies';
 
 /** Exclusive upper bound, in major units. */
@@ -8,28 +9,14 @@ export const PRICE_LIMIT = 1_000_000;
 
 const MAX_INPUT_LENGTH = 40;
 
-// The code point of zero in the Arabic, Persian, Indic and South-East Asian digit blocks.
-const ZERO_CODE_POINTS = [
-  0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
-  0x1040, 0x17e0,
-];
-
 const PLAIN_NUMBER_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 // Two-digit groups occur in Indian notation: 1,23,456.
 const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}([., '])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d*))?$/;
 const AMBIGUOUS_NUMBER_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
-function convertDigitToAscii(character) {
-  const codePoint = character.codePointAt(0);
-  const zero = ZERO_CODE_POINTS.find((start) => codePoint >= start && codePoint <= start + 9);
-  return zero ? String(codePoint - zero) : character;
-}
-
 /** Returns `text` with ASCII digits and separators, and without bidirectional marks. */
 export function normalizeDigits(text) {
-  return text
-    .normalize('NFKC')
-    .replace(/[^ -~]/g, convertDigitToAscii)
+  return convertDigitsToAscii(text.normalize('NFKC'))
     .replace(/[\u200e\u200f\u061c]/g, '')
     .replace(/[٫。]/g, '.')
     .replace(/،/g, ',')

@@ -1,9 +1,9 @@
 // Runs asynchronous tasks one at a time, in the order in which they were added.
 
-/** Returns `enqueue(task)`, which settles as `task` does. A failure does not stop later tasks. */
+/** Returns `enqueueTask(task)`, which settles as `task` does. A failure does not stop later tasks. */
 export function createTaskQueue() {
   let lastTask = Promise.resolve();
-  return function enqueue(task) {
+  return function enqueueTask(task) {
     const result = lastTask.then(task);
     lastTask = result.catch(() => {});
     return result;

@@ -27,6 +27,9 @@ import MainTabs from './MainTabs';
 
 const Stack = createNativeStackNavigator();
 
+// A form reads its subject once, so other parameters must open another editor, not update this one.
+const getEditorId = ({ params }) => JSON.stringify(params ?? {});
+
 // An iOS modal starts below the status bar, so it measures its own safe area.
 const renderModalLayout = ({ children }) => <SafeAreaProvider>{children}</SafeAreaProvider>;
 
@@ -60,11 +63,15 @@ export default function RootStack() {
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
       <Stack.Group screenOptions={modalOptions} screenLayout={renderModalLayout}>
-        <Stack.Screen name="DrinkEditor" component={DrinkEditorScreen} />
-        <Stack.Screen name="TastingEditor" component={TastingEditorScreen} />
-        <Stack.Screen name="WishlistEditor" component={WishlistEditorScreen} />
-        <Stack.Screen name="CollectionEditor" component={CollectionEditorScreen} />
-        <Stack.Screen name="TagEditor" component={TagEditorScreen} />
+        <Stack.Screen name="DrinkEditor" component={DrinkEditorScreen} getId={getEditorId} />
+        <Stack.Screen name="TastingEditor" component={TastingEditorScreen} getId={getEditorId} />
+        <Stack.Screen name="WishlistEditor" component={WishlistEditorScreen} getId={getEditorId} />
+        <Stack.Screen
+          name="CollectionEditor"
+          component={CollectionEditorScreen}
+          getId={getEditorId}
+        />
+        <Stack.Screen name="TagEditor" component={TagEditorScreen} getId={getEditorId} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Group>

@@ -13,7 +13,7 @@ export default function useReminderNavigation() {
   useEffect(() => {
     function openReminderTarget({ kind, targetId }) {
       if (kind === 'rateOne' && selectTasting(store.getState(), targetId)) {
-        navigation.push('TastingEditor', { tastingId: targetId });
+        navigation.navigate('TastingEditor', { tastingId: targetId });
       } else if (kind === 'rateSeveral') {
         navigation.navigate('Timeline', { period: 'month' });
       } else if (kind === 'wishlist') {

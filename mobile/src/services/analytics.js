@@ -10,7 +10,7 @@ export function createAnalytics({ api, secureStorage, appVersion }) {
   let queue = [];
   let flushTimer = null;
 
-  async function flush() {
+  async function flushEvents() {
     clearTimeout(flushTimer);
     flushTimer = null;
     if (queue.length === 0) return;
@@ -24,7 +24,7 @@ export function createAnalytics({ api, secureStorage, appVersion }) {
     const { success, data } = eventSchema.safeParse({ name, properties });
     if (!isEnabled || !success) return;
     if (queue.length < MAX_EVENTS_PER_BATCH) queue.push(data);
-    flushTimer ??= setTimeout(flush, FLUSH_DELAY_MS);
+    flushTimer ??= setTimeout(flushEvents, FLUSH_DELAY_MS);
   }
 
   async function reportCrash(error, { isFatal }) {
@@ -46,13 +46,13 @@ export function createAnalytics({ api, secureStorage, appVersion }) {
     isEnabled = shouldEnable;
     if (!isEnabled) {
       queue = [];
-      await flush();
+      await flushEvents();
     }
     await consumeStoredCrash().catch(() => {});
   }
 
   return {
-    flush,
+    flushEvents,
     setEnabled,
     trackEvent,
     reportCrash: (error, options) => reportCrash(error, options).catch(() => {}),

@@ -26,6 +26,11 @@ export const files = {
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   deleteDirectory: async (path) => deleteIfPresent(getDirectory(path)),
 
+  /** Deletes the file at `uri` only if it is in the app's cache directory. */
+  async deleteTemporaryFile(uri) {
+    if (uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
+  },
+
   async clearCacheDirectory() {
     const entries = Paths.cache.list().filter(({ name }) => !name.startsWith(ASSET_FILE_PREFIX));
     entries.forEach(deleteIfPresent);

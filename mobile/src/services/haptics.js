@@ -1,8 +1,6 @@
-// Haptic feedback.
+// Haptic feedback. A device without a vibration motor rejects, which must not fail the action.
 import * as Haptics from 'expo-haptics';
-
-// A device without a vibration motor rejects, which must not fail the action itself.
-const ignoreFailure = (feedback) => feedback.catch(() => {});
+import { ignoreFailure } from '../lib/errors';
 
 export const haptics = {
   playSelection: () => ignoreFailure(Haptics.selectionAsync()),

@@ -27,6 +27,8 @@ export function createPhotoStore({ files, images, generateId }) {
       const photoUri = `${PHOTO_DIRECTORY}/${generateId()}.jpg`;
       await files.moveFile(await images.encodeJpeg(sourceUri, PHOTO_MAX_EDGE), photoUri);
       await writeThumbnail(photoUri);
+      // The camera's or the picker's copy is full-size and can hold the location.
+      await files.deleteTemporaryFile(sourceUri);
       return photoUri;
     },
 

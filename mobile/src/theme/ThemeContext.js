@@ -5,8 +5,6 @@ import { palettes } from './palettes';
 import { buildShadows } from './tokens';
 import { buildTypography } from './typography';
 
-export const THEME_PREFERENCES = ['system', 'light', 'dark'];
-
 const ThemeContext = createContext(null);
 
 export function ThemeProvider({ preference, direction, usesSystemFont, children }) {

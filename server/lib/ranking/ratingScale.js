@@ -1,7 +1,7 @@
 // Interprets ratings on the user's own scale: a 7 is praise from one user and not from another.
+const { MIN_SOLID_RATING } = require('@aftersip/common/picks');
 
 const NEUTRAL_RATING = 6.5;
-const MIN_ACCEPTABLE_RATING = 6;
 const MIN_LIKED_RATING = 7;
 
 // The mean and the variance start from these pseudo-observations, so that a single 9 is above the
@@ -32,7 +32,7 @@ function isLiked(profile) {
 }
 
 function isRatedLow(profile) {
-  return isRated(profile) && profile.rating < MIN_ACCEPTABLE_RATING;
+  return isRated(profile) && profile.rating < MIN_SOLID_RATING;
 }
 
 module.exports = { createStandardizer, isLiked, isRated, isRatedLow };

@@ -18,15 +18,14 @@ describe('answer', () => {
   test('the choice and two alternatives are the first menu items', async (t) => {
     const client = (await startTestServer(t)).createClient();
     const { choice, alternatives, menuItems } = (await client.postPick()).body;
-    const pickedItems = [choice, ...alternatives].map(({ reason, ...item }) => item);
     assert.equal(menuItems.length, 4);
-    assert.deepEqual(pickedItems, menuItems.slice(0, 3));
+    assert.deepEqual([choice, ...alternatives], menuItems.slice(0, 3));
   });
 
   test('a menu item has exactly the documented fields', async (t) => {
     const client = (await startTestServer(t)).createClient();
     const { menuItems } = (await client.postPick()).body;
-    assert.deepEqual(Object.keys(menuItems[0]).sort(), ITEM_FIELDS);
+    assert.deepEqual(Object.keys(menuItems[0]).sort(), [...ITEM_FIELDS, 'reason'].sort());
   });
 
   test('the reason names a drink from the context', async (t) => {

@@ -2,7 +2,7 @@
 import { startPreview } from '../../../dev/startPreview';
 
 export default async function startServers() {
-  const { url, stop } = await startPreview();
+  const { url, stopPreview } = await startPreview();
   process.env.PREVIEW_URL = url;
-  return stop;
+  return stopPreview;
 }

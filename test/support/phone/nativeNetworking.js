@@ -30,14 +30,14 @@ function writeBody(request, data) {
 }
 
 async function emitResponse(requestId, request) {
-  const emit = (eventName, ...values) => eventEmitter.emit(eventName, [requestId, ...values]);
+  const emitEvent = (eventName, ...values) => eventEmitter.emit(eventName, [requestId, ...values]);
   try {
     const [response] = await once(request, 'response');
-    emit('didReceiveNetworkResponse', response.statusCode, response.headers);
-    emit('didReceiveNetworkData', await text(response));
-    emit('didCompleteNetworkResponse', null);
+    emitEvent('didReceiveNetworkResponse', response.statusCode, response.headers);
+    emitEvent('didReceiveNetworkData', await text(response));
+    emitEvent('didCompleteNetworkResponse', null);
   } catch (error) {
-    emit('didCompleteNetworkResponse', error.message);
+    emitEvent('didCompleteNetworkResponse', error.message);
   }
 }
 

@@ -2,7 +2,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
-export const CAPTURED_PHOTO_URI = 'file:///cache/Camera/capture.jpg';
+const CAPTURED_PHOTO_URI = 'file:///cache/Camera/capture.jpg';
 
 export function NativeModal({ visible, onDismiss, onRequestClose, children }) {
   const emitDismiss = useEffectEvent(onDismiss);

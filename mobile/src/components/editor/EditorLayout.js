@@ -42,12 +42,17 @@ export default function EditorLayout({ editor, title, submitLabel, children }) {
             isCompact
             label={submitLabel ?? t('common.save')}
             disabled={editor.isSaving}
-            onPress={editor.submit}
+            onPress={editor.submitForm}
           />
         </Stack>
         {editor.hasSaveFailed && (
           <Notice isError title={t('errors.saveFailed')} message={t('editor.nothingLost')}>
-            <Button isSmall variant="secondary" label={t('common.retry')} onPress={editor.submit} />
+            <Button
+              isSmall
+              variant="secondary"
+              label={t('common.retry')}
+              onPress={editor.submitForm}
+            />
           </Notice>
         )}
       </Stack>

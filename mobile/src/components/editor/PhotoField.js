@@ -8,10 +8,10 @@ import DrinkThumbnail from '../drinks/DrinkThumbnail';
 import { ActionSheet, Button, Stack } from '../ui';
 import usePhotoField from './usePhotoField';
 
-export default function PhotoField({ control }) {
+export default function PhotoField({ editor }) {
   const { t } = useTranslation();
-  const { photoUri, isImporting, takePhoto, choosePhoto, removePhoto } = usePhotoField(control);
-  const collectionId = useWatch({ control, name: 'collectionId' });
+  const { photoUri, isImporting, takePhoto, choosePhoto, removePhoto } = usePhotoField(editor);
+  const collectionId = useWatch({ control: editor.control, name: 'collectionId' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const actions = [

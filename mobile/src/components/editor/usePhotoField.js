@@ -8,7 +8,7 @@ import useServices from '../../hooks/useServices';
 import { releasePhotos } from '../../store/thunks/photos';
 import { showToast } from '../ui';
 
-export default function usePhotoField(control) {
+export default function usePhotoField({ control, delaySubmitUntil }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { imagePicker, photos } = useServices();
@@ -17,13 +17,16 @@ export default function usePhotoField(control) {
 
   useEffect(() => () => dispatch(releasePhotos([...heldPhotoUris])), [dispatch, heldPhotoUris]);
 
+  async function storePhoto(sourceUri) {
+    const photoUri = await photos.importPhoto(sourceUri);
+    heldPhotoUris.add(photoUri);
+    field.onChange(photoUri);
+  }
+
   const [importPhoto, isImporting] = useAsyncAction(
     async (getSourceUri) => {
       const sourceUri = await getSourceUri();
-      if (!sourceUri) return;
-      const photoUri = await photos.importPhoto(sourceUri);
-      heldPhotoUris.add(photoUri);
-      field.onChange(photoUri);
+      if (sourceUri) await delaySubmitUntil(storePhoto(sourceUri));
     },
     { errorKey: 'errors.photoFailed' },
   );

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import useSaveChange from '../../hooks/useSaveChange';
+import { THEME_PREFERENCES } from '../../lib/themePreferences';
 import { selectSettings } from '../../store/selectors/device';
 import { updateSettings } from '../../store/thunks/settings';
-import { borders, createThemedStyles, radii, sizes, spacing, THEME_PREFERENCES } from '../../theme';
+import { borders, createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Icon, Stack, Text, Touchable } from '../ui';
 import ThemeMiniature from './ThemeMiniature';
 

@@ -27,7 +27,7 @@ export default function SummaryCards({ summary, currency }) {
   const { formatAverage, formatNumber, formatPrice } = useFormatters();
   const { [currency]: spendMinor = 0, ...otherSpend } = summary.spendByCurrency;
   const otherAmounts = Object.entries(otherSpend).map(([code, total]) => formatPrice(total, code));
-  const average = summary.averageRating ?? 0;
+  const average = summary.tastingCount === 0 ? 0 : summary.averageRating;
   return (
     <View style={styles.grid}>
       <FigureCard
@@ -45,7 +45,11 @@ export default function SummaryCards({ summary, currency }) {
         label={t('stats.spend')}
         value={formatPrice(spendMinor, currency)}
       />
-      <FigureCard icon="star-outline" label={t('stats.average')} value={formatAverage(average)} />
+      <FigureCard
+        icon="star-outline"
+        label={t('stats.average')}
+        value={average === null ? '–' : formatAverage(average)}
+      />
       {otherAmounts.length > 0 && (
         <FigureCard
           icon="globe-outline"

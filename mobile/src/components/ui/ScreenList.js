@@ -2,14 +2,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getId } from '../../lib/arrays';
 import { spacing } from '../../theme';
 import RowEntrance from './RowEntrance';
 import useContentPadding from './useContentPadding';
 
 // By default the list holds its scroll position, which would hide a new first row.
 const FOLLOW_DATA = { disabled: true };
-
-const getId = (item) => item.id;
 
 export default function ScreenList({ renderRow, keyExtractor = getId, ...listProps }) {
   const padding = useContentPadding();

@@ -54,3 +54,13 @@ export function buildWishlistItem(fields, { id, now }) {
     addedAt: now.toISOString(),
   };
 }
+
+const OPTIONAL_DRINK_FIELDS = ['producer', 'style', 'origin', 'abv', 'photoUri'];
+
+/** Returns the optional fields for which `source` has a value and `drink` has none. */
+export function findMissingFields(drink, source) {
+  const isMissing = (field) => drink[field] === null && (source[field] ?? null) !== null;
+  return Object.fromEntries(
+    OPTIONAL_DRINK_FIELDS.filter(isMissing).map((field) => [field, source[field]]),
+  );
+}

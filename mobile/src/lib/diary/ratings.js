@@ -5,7 +5,7 @@ export function calculateAverage({ ratingSum, ratingCount }) {
   return ratingCount === 0 ? null : Math.round((ratingSum * 10) / ratingCount) / 10;
 }
 
-export function sumRatings(tastings) {
+function sumRatings(tastings) {
   let ratingSum = 0;
   let ratingCount = 0;
   for (const { rating } of tastings) {

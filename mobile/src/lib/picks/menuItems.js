@@ -3,8 +3,6 @@ import { MAX_MENU_TEXT_LENGTH } from '@aftersip/common/limits';
 import { z } from '@aftersip/common/zod';
 import { getBuiltInCollectionId } from '../diary/collections';
 
-export const PICK_MODES = ['solid', 'new'];
-
 export const menuTextFormSchema = z.object({
   menuText: z
     .string()

@@ -40,7 +40,7 @@ export default function NameEditor({
         label={t('fields.name')}
         autoFocus={!entityId}
         enterKeyHint="done"
-        onSubmitEditing={editor.submit}
+        onSubmitEditing={editor.submitForm}
       />
       {entityId && (
         <DeleteButton

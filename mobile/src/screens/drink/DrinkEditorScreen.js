@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import CollectionField from '../../components/editor/CollectionField';
 import EditorLayout from '../../components/editor/EditorLayout';
+import NameField from '../../components/editor/NameField';
 import PhotoField from '../../components/editor/PhotoField';
 import TagField from '../../components/editor/TagField';
 import { TextField } from '../../components/ui';
@@ -13,23 +14,22 @@ export default function DrinkEditorScreen({ route }) {
   const { t } = useTranslation();
   const { editor, acceptKnownDrink } = useDrinkEditor({ drinkId, scannedFields });
   const { control } = editor;
-  const nameProps = { control, autoCapitalize: 'words', autoCorrect: false };
 
   return (
     <EditorLayout editor={editor} title={drinkId ? t('drink.editTitle') : t('drink.newTitle')}>
-      <PhotoField control={control} />
-      <TextField {...nameProps} name="name" label={t('fields.name')} autoFocus={!route.params} />
-      <TextField {...nameProps} name="producer" label={t('fields.producer')} />
+      <PhotoField editor={editor} />
+      <NameField control={control} name="name" label={t('fields.name')} autoFocus={!route.params} />
+      <NameField control={control} name="producer" label={t('fields.producer')} />
       {!drinkId && <KnownDrinkNotice control={control} onAccept={acceptKnownDrink} />}
       <CollectionField control={control} />
-      <TextField
-        {...nameProps}
+      <NameField
+        control={control}
         name="style"
         label={t('fields.style')}
         placeholder={t('drink.stylePlaceholder')}
       />
-      <TextField
-        {...nameProps}
+      <NameField
+        control={control}
         name="origin"
         label={t('fields.origin')}
         placeholder={t('drink.originPlaceholder')}

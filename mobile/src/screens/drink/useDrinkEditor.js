@@ -17,7 +17,7 @@ import {
   selectDrinks,
   selectTagsById,
 } from '../../store/selectors/diary';
-import { createDrink, updateDrink } from '../../store/thunks/drinks';
+import { completeDrink, createDrink, updateDrink } from '../../store/thunks/drinks';
 import useKnownDrinkText from './useKnownDrinkText';
 
 function buildFormValues(drink, tagsById, formatNumber) {
@@ -55,6 +55,11 @@ export default function useDrinkEditor({ drinkId, scannedFields }) {
     return buildTastingAction(newDrinkId);
   }
 
+  async function saveIntoKnownDrink(knownDrink, fields) {
+    await store.dispatch(completeDrink(knownDrink.id, fields));
+    return buildTastingAction(knownDrink.id);
+  }
+
   async function offerKnownDrink(knownDrink, fields) {
     const answer = await showDialog({
       ...getKnownDrinkText(knownDrink),
@@ -64,7 +69,7 @@ export default function useDrinkEditor({ drinkId, scannedFields }) {
         { id: 'known', text: t('drink.useKnown') },
       ],
     });
-    if (answer === 'known') return buildTastingAction(knownDrink.id);
+    if (answer === 'known') return saveIntoKnownDrink(knownDrink, fields);
     return answer === 'new' ? saveAsNewDrink(fields) : null;
   }
 
@@ -94,8 +99,10 @@ export default function useDrinkEditor({ drinkId, scannedFields }) {
     onSave: saveDrink,
   });
 
-  return {
-    editor,
-    acceptKnownDrink: (drink) => editor.finishEditing(buildTastingAction(drink.id)),
-  };
+  function acceptKnownDrink(knownDrink) {
+    editor.setValue('collectionId', knownDrink.collectionId);
+    editor.submitWith((fields) => saveIntoKnownDrink(knownDrink, fields));
+  }
+
+  return { editor, acceptKnownDrink };
 }

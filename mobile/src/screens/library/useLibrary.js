@@ -13,13 +13,10 @@ import {
 // A collection or tag without drinks has no chip, so a filter on it could not be switched off.
 function useFilters() {
   const drinkCounts = useSelector(selectDrinkCounts);
-  const [{ favoritesOnly, ...chosenIds }, setFilters] = useState(EMPTY_FILTERS);
-  const collectionId = drinkCounts.has(chosenIds.collectionId) ? chosenIds.collectionId : null;
-  const tagId = drinkCounts.has(chosenIds.tagId) ? chosenIds.tagId : null;
-  const filters = useMemo(
-    () => ({ collectionId, tagId, favoritesOnly }),
-    [collectionId, tagId, favoritesOnly],
-  );
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const isUnused = (name) => filters[name] !== null && !drinkCounts.has(filters[name]);
+  const unusedFilterName = ['collectionId', 'tagId'].find(isUnused);
+  if (unusedFilterName) setFilters({ ...filters, [unusedFilterName]: null });
   return [filters, setFilters];
 }
 

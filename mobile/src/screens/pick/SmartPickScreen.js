@@ -1,4 +1,5 @@
 // The first step of a Smart Pick: the mode, then a photo or pasted text.
+import { PICK_MODES } from '@aftersip/common/picks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AllowanceText from '../../components/capture/AllowanceText';
@@ -14,7 +15,6 @@ import {
   Text,
 } from '../../components/ui';
 import usePaywall from '../../hooks/usePaywall';
-import { PICK_MODES } from '../../lib/picks/menuItems';
 import PickModeCard from './PickModeCard';
 
 export default function SmartPickScreen({ navigation }) {

@@ -7,7 +7,6 @@ import useAsyncAction from '../../hooks/useAsyncAction';
 import useConfirmedDeletion from '../../hooks/useConfirmedDeletion';
 import usePaywall from '../../hooks/usePaywall';
 import useServices from '../../hooks/useServices';
-import { selectMenuItemMarks } from '../../store/selectors/library';
 import { addMenuItemToWishlist, deletePick, orderMenuItem } from '../../store/thunks/picks';
 
 export default function usePickActions(pick) {
@@ -22,9 +21,7 @@ export default function usePickActions(pick) {
     const result = await dispatchWithinDrinkLimit(orderMenuItem(pick, item));
     if (!result) return;
     if (result.isNewDrink) analytics.trackEvent('drink_created', { source: 'pick' });
-    // Saving the tasting also takes the drink off the wishlist.
-    const { wishlistItemId } = selectMenuItemMarks(store.getState(), item);
-    navigation.navigate('TastingEditor', { drinkId: result.drinkId, wishlistItemId });
+    navigation.navigate('TastingEditor', { drinkId: result.drinkId });
   });
 
   const [saveItem] = useAsyncAction(async (item) => {

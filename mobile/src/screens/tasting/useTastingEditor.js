@@ -14,6 +14,7 @@ import { selectSettings } from '../../store/selectors/device';
 import {
   selectDrink,
   selectDrinkTastings,
+  selectDrinkWishlistItem,
   selectTasting,
   selectWishlistItem,
 } from '../../store/selectors/diary';
@@ -23,18 +24,22 @@ import { convertWishlistItem } from '../../store/thunks/wishlist';
 function selectInitialFields(state, { tastingId, drinkId, isRepeat }) {
   if (tastingId) return selectTasting(state, tastingId);
   if (!isRepeat) return { drinkId };
-  const { priceMinor, currency, location } = selectDrinkTastings(state, drinkId)[0];
+  const tastings = selectDrinkTastings(state, drinkId);
+  const { priceMinor, currency } = tastings.find((tasting) => tasting.priceMinor !== null) ?? {};
+  const location = tastings.find((tasting) => tasting.location !== null)?.location;
   return { drinkId, priceMinor, currency, location };
 }
 
 function prepareForm(state, params, { formatPriceInput, groupSeparator }) {
   const fields = selectInitialFields(state, params);
-  const wishlistItem = selectWishlistItem(state, params.wishlistItemId);
+  const wishlistItem = params.drinkId
+    ? selectDrinkWishlistItem(state, params.drinkId)
+    : selectWishlistItem(state, params.wishlistItemId);
   const price = fields.currency
     ? { amount: formatPriceInput(fields.priceMinor, fields.currency), currency: fields.currency }
     : { amount: '', currency: selectSettings(state).currency };
   return {
-    drink: wishlistItem ?? selectDrink(state, fields.drinkId),
+    drink: selectDrink(state, fields.drinkId) ?? wishlistItem,
     schema: createTastingFormSchema(groupSeparator),
     defaultValues: {
       rating: fields.rating ?? null,

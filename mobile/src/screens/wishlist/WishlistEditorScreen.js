@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import CollectionField from '../../components/editor/CollectionField';
 import EditorLayout from '../../components/editor/EditorLayout';
+import NameField from '../../components/editor/NameField';
 import { TextField } from '../../components/ui';
 import useEditorForm from '../../hooks/useEditorForm';
 import useServices from '../../hooks/useServices';
@@ -35,12 +36,11 @@ export default function WishlistEditorScreen({ route }) {
     onSave: saveItem,
   });
   const { control } = editor;
-  const nameProps = { control, autoCapitalize: 'words', autoCorrect: false };
 
   return (
     <EditorLayout editor={editor} title={item ? t('drink.editTitle') : t('wishlist.add')}>
-      <TextField {...nameProps} name="name" label={t('fields.name')} autoFocus={!item} />
-      <TextField {...nameProps} name="producer" label={t('fields.producer')} />
+      <NameField control={control} name="name" label={t('fields.name')} autoFocus={!item} />
+      <NameField control={control} name="producer" label={t('fields.producer')} />
       <CollectionField control={control} />
       <TextField
         multiline

@@ -36,3 +36,9 @@ export const selectPick = (state, pickId) => findById(selectPicks(state), pickId
 export function selectDrinkTastings(state, drinkId) {
   return selectTastingsByDrinkId(state).get(drinkId) ?? NO_TASTINGS;
 }
+
+/** Returns the wishlist item that "I tried it" would add to this drink, or null. */
+export function selectDrinkWishlistItem(state, drinkId) {
+  const item = selectWishlistMatcher(state).findMatch(selectDrink(state, drinkId));
+  return item && selectDrinkMatcher(state).findMatch(item)?.id === drinkId ? item : null;
+}

@@ -1,6 +1,6 @@
 // Views derived from the library as a whole.
 import { createSelector } from '@reduxjs/toolkit';
-import { findLatestRatedTasting } from '../../lib/diary/ratings';
+import { findLatestRatedTasting, getAverageRating } from '../../lib/diary/ratings';
 import { buildLibraryEntries } from '../../lib/library/entries';
 import { buildSearchIndex } from '../../lib/library/search';
 import { buildPickContext } from '../../lib/picks/context';
@@ -43,6 +43,16 @@ export const selectUsedCollections = createSelector(
   [selectCollections, selectDrinkCounts],
   (collections, drinkCounts) => collections.filter(({ id }) => drinkCounts.has(id)),
 );
+
+/** Returns `{ name, averageRating }` of the library's drink that is the same as `item`, or null. */
+export function selectLoggedDrink(state, item) {
+  const drink = selectDrinkMatcher(state).findMatch(item);
+  if (!drink) return null;
+  return {
+    name: drink.name,
+    averageRating: getAverageRating(selectDrinkTastings(state, drink.id)),
+  };
+}
 
 /** Returns a new object on each call; compare results shallowly. */
 export function selectMenuItemMarks(state, item) {

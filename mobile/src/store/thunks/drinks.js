@@ -1,7 +1,7 @@
 // Creates, edits and deletes drinks.
 import { FREE_DRINK_LIMIT } from '@aftersip/common/limits';
 import { OTHER_COLLECTION_ID } from '../../lib/diary/collections';
-import { buildDrink } from '../../lib/diary/entities';
+import { buildDrink, findMissingFields } from '../../lib/diary/entities';
 import { findByName } from '../../lib/diary/names';
 import { DrinkLimitError } from '../../lib/errors';
 import { selectRemainingDrinkCapacity } from '../selectors/device';
@@ -10,6 +10,7 @@ import {
   selectDrink,
   selectDrinkMatcher,
   selectTags,
+  selectTagsById,
 } from '../selectors/diary';
 import { diaryActions } from '../slices/diary';
 import { commitChange } from './commit';
@@ -49,18 +50,36 @@ function insertDrink({ tags = [], ...fields }) {
   };
 }
 
+/** For use inside commitChange. Adds the tags and missing details of `fields` to a stored drink. */
+export function mergeIntoDrink(drinkId, { tags = [], ...fields }) {
+  return (dispatch, getState) => {
+    const drink = selectDrink(getState(), drinkId);
+    const missingFields = findMissingFields(drink, fields);
+    if (Object.keys(missingFields).length + tags.length === 0) return;
+    const storedTags = drink.tagIds.map((id) => selectTagsById(getState()).get(id).name);
+    const updatedAt = new Date().toISOString();
+    dispatch(storeDrink({ ...drink, ...missingFields, updatedAt }, [...storedTags, ...tags]));
+  };
+}
+
 /** For use inside commitChange. Returns the ID of the same drink, or else of a new one. */
 export function findOrInsertDrink(fields) {
   return (dispatch, getState) => {
     const existingDrink = selectDrinkMatcher(getState()).findMatch(fields);
-    if (existingDrink) return { drinkId: existingDrink.id, isNewDrink: false };
-    return { drinkId: dispatch(insertDrink(fields)), isNewDrink: true };
+    if (!existingDrink) return { drinkId: dispatch(insertDrink(fields)), isNewDrink: true };
+    dispatch(mergeIntoDrink(existingDrink.id, fields));
+    return { drinkId: existingDrink.id, isNewDrink: false };
   };
 }
 
 /** `fields` is the output of drinkFormSchema. Resolves with the new ID; throws DrinkLimitError. */
 export function createDrink(fields) {
   return commitChange(insertDrink(fields));
+}
+
+/** Keeps what was typed or scanned when the user chooses the existing drink over a new one. */
+export function completeDrink(drinkId, fields) {
+  return commitChange(mergeIntoDrink(drinkId, fields));
 }
 
 export function updateDrink(drinkId, { tags, ...fields }) {

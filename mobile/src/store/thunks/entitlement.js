@@ -1,4 +1,5 @@
 // Buys, restores and refreshes Premium. Only the server's answer grants it.
+import { selectEntitlement } from '../selectors/device';
 import { entitlementReceived } from '../slices/entitlement';
 
 function storeEntitlement({ premium, expiresAt, allowance }) {
@@ -36,10 +37,16 @@ function confirmAnyPurchase(purchases) {
  * purchase, or one whose confirmation failed. It is confirmed before Premium counts as lapsed.
  */
 export function refreshEntitlement() {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     const purchases = await services.billing.listPurchases().catch(() => []);
     const isConfirmed = await dispatch(confirmAnyPurchase(purchases)).catch(() => false);
-    if (!isConfirmed) dispatch(storeEntitlement(await services.api.getEntitlement()));
+    if (isConfirmed) return;
+
+    const entitlementBefore = selectEntitlement(getState());
+    const entitlement = await services.api.getEntitlement();
+    // A purchase, scan or pick that ended during the request has stored a newer answer.
+    if (selectEntitlement(getState()) === entitlementBefore)
+      dispatch(storeEntitlement(entitlement));
   };
 }
 

@@ -45,11 +45,3 @@ export function savePendingPhoto(quota, sourceUri) {
 export function detachPendingPhoto(quota) {
   return commitChange(pendingPhotoDeleted(quota));
 }
-
-export function deletePendingPhoto(quota) {
-  return async (dispatch, getState) => {
-    const photoUri = selectPendingPhotoUri(getState(), quota);
-    await dispatch(detachPendingPhoto(quota));
-    await dispatch(releasePhotos([photoUri]));
-  };
-}

@@ -1,4 +1,5 @@
 // What the user can do with the result of a Smart Pick. `item` is any line of its menu.
+import { findMissingFields } from '../../lib/diary/entities';
 import { convertItemToDrinkFields } from '../../lib/picks/menuItems';
 import { selectPick, selectWishlistMatcher } from '../selectors/diary';
 import { diaryActions } from '../slices/diary';
@@ -24,9 +25,14 @@ export function deletePick(pickId) {
 
 /** Resolves with `{ drinkId, isNewDrink }`; throws DrinkLimitError. */
 export function orderMenuItem(pick, item) {
-  return commitChange((dispatch) => {
+  return commitChange((dispatch, getState) => {
+    const fields = convertItemToDrinkFields(item);
+    const wishlistItem = selectWishlistMatcher(getState()).findMatch(item) ?? {};
+    const collectionId = wishlistItem.collectionId ?? fields.collectionId;
     dispatch(recordOutcome(pick, 'ordered'));
-    return dispatch(findOrInsertDrink(convertItemToDrinkFields(item)));
+    return dispatch(
+      findOrInsertDrink({ ...fields, ...findMissingFields(fields, wishlistItem), collectionId }),
+    );
   });
 }
 

@@ -1,6 +1,7 @@
 // Sends labels and menus to the server. Both thunks reject with ApiError.
 import { ApiError } from '../../lib/errors';
-import { selectPickContext } from '../selectors/library';
+import { buildRecommendations } from '../../lib/picks/recommendations';
+import { selectLoggedDrink, selectPickContext } from '../selectors/library';
 import { allowanceReceived } from '../slices/entitlement';
 
 function sendMeteredRequest(sendRequest) {
@@ -34,13 +35,12 @@ export function requestPick({ mode, photoUri, menuText, signal }) {
   return async (dispatch, getState, { services }) => {
     const context = selectPickContext(getState());
     const sendRequest = (api) => api.requestPick({ mode, context, photoUri, menuText, signal });
-    const { choice, alternatives, menuItems } = await dispatch(sendMeteredRequest(sendRequest));
+    const { menuItems } = await dispatch(sendMeteredRequest(sendRequest));
+    const findLoggedDrink = (item) => selectLoggedDrink(getState(), item);
     return {
       id: services.generateId(),
       mode,
-      choice,
-      alternatives,
-      menuItems,
+      ...buildRecommendations(menuItems, mode, findLoggedDrink),
       createdAt: new Date().toISOString(),
       outcome: 'none',
     };

@@ -1,0 +1,3 @@
+// The values of the theme setting.
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'];

@@ -46,7 +46,7 @@ async function readPage(context, imageBuffer, kind) {
   }
   const readings = await (kind === 'menu' ? readMenu : readLabel)(context, overview);
   const { width, height } = overview.image;
-  return { width, height, boxes: buildBoxes(readings) };
+  return { width, height, boxes: buildBoxes(readings, kind) };
 }
 
 module.exports = { readPage };

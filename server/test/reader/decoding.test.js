@@ -7,19 +7,19 @@ const fc = require('fast-check');
 const { buildBoxes } = require('../../lib/reader/boxes');
 const { decodeCtc } = require('../../lib/reader/recognition/ctcDecoder');
 
-const DICTIONARY = [...'abet5￡５'];
+const DICTIONARY = [...'abetAET5￡５'];
 const CLASSES = ['_', ...DICTIONARY, ' '];
 const LINE = { center: [100, 10], angle: 0, length: 200, height: 20, curvature: 0 };
 
 /** Each character of `steps` is one time step's best class; an underscore is blank. */
-function decodeBoxes(steps, { probability = 1, blankSpaceProbability = 0 } = {}) {
+function decodeBoxes(steps, { kind = 'menu', probability = 1, blankSpaceProbability = 0 } = {}) {
   const spaceProbabilities = { ' ': 1, _: blankSpaceProbability };
   const output = {
     bestClasses: [...steps].map((step) => CLASSES.indexOf(step)),
     bestProbabilities: [...steps].map(() => probability),
     spaceProbabilities: [...steps].map((step) => spaceProbabilities[step] ?? 0),
   };
-  return buildBoxes([{ line: LINE, glyphs: decodeCtc(output, DICTIONARY) }]);
+  return buildBoxes([{ line: LINE, glyphs: decodeCtc(output, DICTIONARY) }], kind);
 }
 
 const decodeTexts = (steps, options) => decodeBoxes(steps, options).map((box) => box.text);
@@ -30,7 +30,11 @@ describe('decoding time steps', () => {
   });
 
   it('inserts a space where the space class loses to blank but is plausible', () => {
-    assert.deepEqual(decodeTexts('a_tea', { blankSpaceProbability: 0.1 }), ['a tea']);
+    assert.deepEqual(decodeTexts('a_tea', { blankSpaceProbability: 0.05 }), ['a tea']);
+  });
+
+  it('needs a higher space probability between capitals on a label', () => {
+    assert.deepEqual(decodeTexts('T_E_A', { kind: 'label', blankSpaceProbability: 0.05 }), ['TEA']);
   });
 
   it('trims and collapses spaces', () => {

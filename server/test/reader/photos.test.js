@@ -97,10 +97,10 @@ describe('reading photos', () => {
 
   it('reads text on an arc', async () => {
     // The letters are evenly spaced, so they must be of similar width.
-    const text = 'SAUTERNES';
+    const text = 'BURGUNDY';
     const letters = [...text].map((letter, index) => {
-      const radians = (index - text.length / 2) * 0.11;
-      const [x, y] = [320 + 260 * Math.sin(radians), 400 - 260 * Math.cos(radians)];
+      const radians = (index - text.length / 2) * 0.16;
+      const [x, y] = [320 + 190 * Math.sin(radians), 330 - 190 * Math.cos(radians)];
       return { text: letter, x, y, degrees: (radians * 180) / Math.PI };
     });
     assert.deepEqual(getTexts(await readLabel(await renderTextImage(letters))), [text]);
@@ -109,7 +109,7 @@ describe('reading photos', () => {
   it('reads large lettering and small print on a label once each', async () => {
     const lines = [
       { text: 'HARBOR', x: 100, y: 600, fontSize: 220 },
-      { text: 'Brewed and canned by the sea', x: 480, y: 1200, fontSize: 17 },
+      { text: 'Brewed and canned by the sea', x: 480, y: 1050, fontSize: 17 },
     ];
     const page = await readLabel(await renderTextImage(lines, { width: 1200, height: 1600 }));
     assert.deepEqual(getTexts(page), ['HARBOR', 'Brewed and canned by the sea']);

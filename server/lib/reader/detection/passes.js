@@ -7,6 +7,7 @@ const { clamp } = require('../math');
 const MAX_PIXEL_COUNT = 900_000;
 const MAX_OVERVIEW_SCALE = 1.5;
 const MAX_ZOOM_SCALE = 2.5;
+// A region that one run would magnify less than this is detected in two halves.
 const MIN_ZOOM_FACTOR = 1.3;
 // Room around the known text for small print that the overview missed: the greater of a fraction
 // of the photo's longer side and a multiple of the tallest line.

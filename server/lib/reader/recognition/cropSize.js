@@ -9,6 +9,7 @@ const { cropLine } = require('./crop');
 const CROP_HEIGHT = 48;
 const COLUMNS_PER_TIME_STEP = 8;
 const MIN_CROP_WIDTH = 32;
+// Enough for about 100 characters. It bounds the memory of each worker thread.
 const MAX_CROP_WIDTH = 1600;
 const COLUMNS_PER_STROKE = 10.5;
 const MARGIN_COLUMNS = 16;
@@ -53,10 +54,12 @@ function roundWidth(width) {
   return clamp(stepCount * COLUMNS_PER_TIME_STEP, MIN_CROP_WIDTH, MAX_CROP_WIDTH);
 }
 
+/** Returns the crop size that keeps the aspect ratio of `line`. */
 function getNaturalSize(line) {
   return { width: roundWidth((CROP_HEIGHT * line.length) / line.height), height: CROP_HEIGHT };
 }
 
+/** Returns the narrowest crop size at which the text in `line` is expected to stay legible. */
 function getCompactSize(line, image) {
   const { width } = getNaturalSize(line);
   const neededWidth = countStrokes(image, line, width) * COLUMNS_PER_STROKE + MARGIN_COLUMNS;

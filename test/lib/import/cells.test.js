@@ -42,6 +42,13 @@ describe('ratings', () => {
   ])('the scale of %j is %s', (cells, expected) => {
     expect(inferRatingScale(cells, { header: 'Rating' })).toBe(expected);
   });
+
+  test.each(['Rating (out of 4)', 'Score /4', 'Rating 1-4'])(
+    'the header %s states its scale',
+    (header) => {
+      expect(inferRatingScale(['3', '4'], { header })).toBe(4);
+    },
+  );
 });
 
 describe('dates', () => {

@@ -9,6 +9,7 @@ export const RATING_SCALES = [STAR_SCALE, MAX_RATING, 20, POINT_SCALE];
 
 const MAX_CELL_LENGTH = 30;
 const FRACTION_PATTERN = /^(.+?)(?:\/|out of|of) ?(\d+)(?: ?stars)?$/i;
+const STATED_SCALE_PATTERN = /(?:\/|out of|\b[01] ?[-–]) ?[1-9]\d?\)?$/i;
 const STAR_COUNT_PATTERN = /^([\d.,]+) ?(?:stars?|[★⭐*])$/i;
 const POINTS_PATTERN = /^(.+?)(?:points?|pts?\.?)$/i;
 // NFKC turns "½" into "1⁄2".
@@ -41,7 +42,7 @@ export function inferRatingScale(cells, { header, sourceScale }) {
   if (sourceScale) return sourceScale;
 
   const headerScale = Number(header.match(/\d+/g)?.pop());
-  if (RATING_SCALES.includes(headerScale)) return headerScale;
+  if (RATING_SCALES.includes(headerScale) || STATED_SCALE_PATTERN.test(header)) return headerScale;
 
   // The median keeps one mistyped 77 from turning every 7 into a 1.
   const median = scores[Math.floor((scores.length - 1) / 2)];

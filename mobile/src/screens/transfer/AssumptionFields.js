@@ -1,4 +1,5 @@
 // The rating scale and the date order. Each appears only if the file depends on it.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormField, PillSelector } from '../../components/ui';
 import { useFormatters } from '../../i18n/FormattersContext';
@@ -8,11 +9,15 @@ import { RATING_SCALES } from '../../lib/import/ratings';
 export default function AssumptionFields({ assumptions, onChange }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  // A header can state a scale of its own, such as "out of 4".
+  const [ratingScales] = useState(() => [
+    ...new Set([...RATING_SCALES, assumptions.ratingScale ?? RATING_SCALES[0]]),
+  ]);
   const fields = [
     {
       name: 'ratingScale',
       label: t('import.ratingScale'),
-      options: RATING_SCALES.map((value) => ({ value, label: formatNumber(value) })),
+      options: ratingScales.map((value) => ({ value, label: formatNumber(value) })),
     },
     {
       name: 'dateOrder',

@@ -9,6 +9,8 @@ import { getLanguageDirection, resolveLanguage } from '../../i18n/languages';
 import { sizes, useTheme } from '../../theme';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+// `inverted` mirrors the slider, so the layout must not mirror it a second time.
+const LEFT_TO_RIGHT = { direction: 'ltr' };
 
 // UIKit lays the slider out by the system's language, whichever language is chosen in the app.
 function getNativeDirection(system) {
@@ -36,7 +38,7 @@ export default function RatingSlider({ rating, onChange, onStep }) {
         onStep(nativeEvent.actionName === 'increment' ? 1 : -1)
       }
     >
-      <View aria-hidden dir="ltr" style={styles.leftToRight}>
+      <View aria-hidden style={LEFT_TO_RIGHT}>
         <Slider
           tapToSeek
           inverted={direction !== getNativeDirection(system)}
@@ -59,7 +61,5 @@ export default function RatingSlider({ rating, onChange, onStep }) {
 }
 
 const styles = StyleSheet.create({
-  // `inverted` mirrors the slider, so the layout must not mirror it a second time.
-  leftToRight: { direction: 'ltr' },
   slider: { height: sizes.touchTarget },
 });

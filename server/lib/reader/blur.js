@@ -5,7 +5,7 @@ const MIN_SHARPNESS = 1;
 const GREEN_CHANNEL = 1;
 const SAMPLE_INTERVAL_PIXELS = 7;
 
-/** Returns the energy of the second derivative over that of the first: 1 / 2σ² for a blur of σ. */
+/** Returns the second derivative's energy over that of the first: 1 / 2σ² for a blur of σ. */
 function measureSharpness({ pixels }) {
   const step = SAMPLE_INTERVAL_PIXELS * CHANNEL_COUNT;
   let slopeEnergy = 0;

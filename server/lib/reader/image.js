@@ -5,7 +5,8 @@ const { ImageDecodeError } = require('./errors');
 const CHANNEL_COUNT = 3;
 // The default, failOn 'warning', rejects the slightly malformed JPEGs of some phone cameras.
 const INPUT_OPTIONS = { autoOrient: true, failOn: 'error' };
-const MAX_SIDE = 2400;
+// Bounds the memory of the sharpened and rotated copies. The app uploads at most 1,600 pixels.
+const MAX_SIDE = 2000;
 // Both black and white lettering stay legible on gray.
 const TRANSPARENCY_BACKGROUND = '#a0a0a0';
 const SHARPEN_KERNEL = { width: 3, height: 3, kernel: [0, -1, 0, -1, 7, -1, 0, -1, 0] };

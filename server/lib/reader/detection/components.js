@@ -10,7 +10,7 @@ const TEXT_THRESHOLD = 0.3;
 const MIN_MEAN_PROBABILITY = 0.5;
 const MIN_PIXEL_COUNT = 10;
 
-/** Grows each of `regions`, arrays of pixel indices, breadth-first over pixels above `threshold`. */
+/** Grows `regions`, arrays of pixel indices, breadth-first over pixels above `threshold`. */
 function growRegions({ probabilities, width }, regions, threshold, visited) {
   const queue = regions.flatMap((region) => region.map((index) => ({ index, region })));
   for (const { index } of queue) visited[index] = 1;

@@ -1,7 +1,7 @@
 // Finds lines of text with the PP-OCR detection model, which marks the core of each line.
+const { CHANNEL_COUNT, extractRegion } = require('../image');
 const { createSession } = require('../models/session');
 const { findComponents } = require('./components');
-const { CHANNEL_COUNT, extractRegion } = require('../image');
 const { fitLines } = require('./lineFitting');
 
 const SIDE_MULTIPLE = 32;
@@ -45,6 +45,7 @@ async function createDetector({ model, threadCount }) {
     if (inputBuffer.length < valueCount) inputBuffer = new Float32Array(valueCount);
     const input = buildInput(resizedImage, inputBuffer);
     const [probabilities] = Object.values(await session.runInference(input));
+
     const [pixelWidth, pixelHeight] = [region.width / width, region.height / height];
     const getX = (index) => region.left + ((index % width) + 0.5) * pixelWidth;
     const getY = (index) => region.top + (Math.floor(index / width) + 0.5) * pixelHeight;

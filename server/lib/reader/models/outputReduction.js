@@ -22,7 +22,7 @@ function reduceOutput(modelBytes, dictionaryLength) {
     const expectedLength = classCount - EXTRA_CLASS_COUNT;
     if (dictionaryLength !== expectedLength) {
       throw new Error(
-        `The dictionary has ${dictionaryLength} characters; the recognition model expects ${expectedLength}`,
+        `The dictionary has ${dictionaryLength} characters; the model expects ${expectedLength}`,
       );
     }
     graph.node.push(

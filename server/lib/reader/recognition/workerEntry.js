@@ -19,9 +19,8 @@ async function recognizeCrop({ crop }) {
 
 parentPort.on('message', async (message) => {
   try {
-    parentPort.postMessage({
-      result: await (message.crop ? recognizeCrop(message) : loadModel(message)),
-    });
+    const result = await (message.crop ? recognizeCrop(message) : loadModel(message));
+    parentPort.postMessage({ result });
   } catch (error) {
     parentPort.postMessage({ error });
   }

@@ -7,22 +7,41 @@ const PHOTO_THRESHOLD_BYTES = 32 * 1024;
 // Photos admitted beyond the reader's capacity, because some are still being uploaded.
 const EXTRA_PHOTO_COUNT = 16;
 
-/** Returns `admitUpload(bodyBytes)`, which throws `busy` or returns a function that releases it. */
+function countPhotos(bodyBytes) {
+  return bodyBytes > PHOTO_THRESHOLD_BYTES ? 1 : 0;
+}
+
+/**
+ * Returns `createReservation()`, whose result holds one upload's share of both limits. Its
+ * `growTo(bodyBytes)` throws `busy` past either limit, and does nothing after `release()`.
+ */
 function createUploadAdmission({ memoryLimitBytes, readerCapacity }) {
   let availableBytes = memoryLimitBytes;
   let availablePhotoCount = readerCapacity + EXTRA_PHOTO_COUNT;
 
-  return function admitUpload(bodyBytes) {
-    const photoCount = bodyBytes > PHOTO_THRESHOLD_BYTES ? 1 : 0;
-    if (bodyBytes > availableBytes || photoCount > availablePhotoCount) {
-      throw new ApiError('busy', 'Too many uploads are in progress');
+  return function createReservation() {
+    let reservedBytes = 0;
+    let isReleased = false;
+
+    function growTo(bodyBytes) {
+      if (isReleased || bodyBytes <= reservedBytes) return;
+      const addedBytes = bodyBytes - reservedBytes;
+      const addedPhotoCount = countPhotos(bodyBytes) - countPhotos(reservedBytes);
+      if (addedBytes > availableBytes || addedPhotoCount > availablePhotoCount) {
+        throw new ApiError('busy', 'Too many uploads are in progress');
+      }
+      availableBytes -= addedBytes;
+      availablePhotoCount -= addedPhotoCount;
+      reservedBytes = bodyBytes;
     }
-    availableBytes -= bodyBytes;
-    availablePhotoCount -= photoCount;
-    return function releaseUpload() {
-      availableBytes += bodyBytes;
-      availablePhotoCount += photoCount;
-    };
+
+    function release() {
+      isReleased = true;
+      availableBytes += reservedBytes;
+      availablePhotoCount += countPhotos(reservedBytes);
+    }
+
+    return { growTo, release };
   };
 }
 

@@ -10,6 +10,9 @@ const MAX_JSON_BYTES = 32 * 1024;
 const readJsonBody = promisify(express.json({ limit: MAX_JSON_BYTES }));
 
 async function parseJsonBody(req, res, next) {
+  if (!req.is('application/json')) {
+    throw new ApiError('invalid_request', 'Content-Type: Expected application/json');
+  }
   try {
     await readJsonBody(req, res);
   } catch (error) {

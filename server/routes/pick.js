@@ -32,9 +32,9 @@ function createPickRouter({ parseUpload, quota, reader, parser, getNow }) {
   }
 
   async function handlePick(req, res) {
-    const { installId, signal } = res.locals;
+    const { installId, photo, signal } = res.locals;
     const { localDate, ...fields } = parseDatedInput(pickRequestSchema, req.body, getNow());
-    const input = { ...fields, photo: req.file?.buffer };
+    const input = { ...fields, photo };
     await validateMenu(input);
 
     const request = { feature: 'pick', installId, localDate, signal };

@@ -16,9 +16,8 @@ function createScanRouter({ parseUpload, quota, reader, parser, getNow }) {
   }
 
   async function handleScan(req, res) {
-    const { installId, signal } = res.locals;
+    const { installId, photo, signal } = res.locals;
     const { localDate } = parseDatedInput(datedRequestSchema, req.body, getNow());
-    const photo = req.file?.buffer;
     if (!photo) throw new ApiError('invalid_request', 'photo: Expected a file');
     await validatePhoto(photo);
 

@@ -78,15 +78,30 @@ describe('CORS', () => {
 describe('upload admission', () => {
   const photo = Buffer.alloc(5 * BYTES_PER_MEGABYTE);
 
-  async function setUpPendingUpload(t) {
+  async function setUpPendingUpload(t, encodingOptions) {
     const server = await startTestServer(t, { env: { UPLOAD_MEMORY_MB: '9' } });
-    const upload = await startPartialUpload(`${server.url}/scan`, { photo });
+    const upload = await startPartialUpload(`${server.url}/scan`, { photo }, encodingOptions);
     return { server, upload, client: server.createClient() };
   }
 
   test('refuses an upload that does not fit beside one in progress', async (t) => {
     const { upload, client } = await setUpPendingUpload(t);
     const response = await client.postScan({ photo });
+    await upload.abort();
+    assertRefusal(response, 503, 'busy');
+  });
+
+  test('a chunked upload reserves only the bytes that have arrived', async (t) => {
+    const { upload, client } = await setUpPendingUpload(t, { isChunked: true });
+    const response = await client.postPick();
+    await upload.abort();
+    assert.equal(response.status, 200);
+  });
+
+  test('refuses a chunked upload once it exceeds the available memory', async (t) => {
+    const { server, upload } = await setUpPendingUpload(t);
+    const form = await encodeForm({ photo }, { isChunked: true });
+    const response = await postEncodedForm(`${server.url}/scan`, form);
     await upload.abort();
     assertRefusal(response, 503, 'busy');
   });
@@ -113,6 +128,12 @@ describe('upload admission', () => {
 
   test('releases the memory of a finished upload', async (t) => {
     const { upload, client } = await setUpPendingUpload(t);
+    await upload.finish();
+    assertRefusal(await client.postScan({ photo }), 415, 'not_an_image');
+  });
+
+  test('releases the memory of a chunked upload', async (t) => {
+    const { upload, client } = await setUpPendingUpload(t, { isChunked: true });
     await upload.finish();
     assertRefusal(await client.postScan({ photo }), 415, 'not_an_image');
   });

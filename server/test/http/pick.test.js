@@ -36,6 +36,21 @@ describe('answer', () => {
     assert.equal(choice.reason.drink, 'Cellar Stout');
   });
 
+  test('a context sent as a JSON file part equals one sent as a field', async (t) => {
+    const server = await startTestServer(t);
+    const context = JSON.stringify([{ name: 'Café Stout', collection: 'Beer', averageRating: 9 }]);
+    const contextFile = new Blob([context], { type: 'application/json' });
+    const expected = await server.createClient().postPick({ context });
+    const actual = await server.createClient().postPick({ context: contextFile });
+    assert.deepEqual([actual.status, actual.body], [200, expected.body]);
+  });
+
+  test('menuText may be a file part', async (t) => {
+    const client = (await startTestServer(t)).createClient();
+    const { body } = await client.postPick({ menuText: new Blob([MENU_TEXT]) });
+    assert.equal(body.menuItems.length, 4);
+  });
+
   test('a line break counts as one character of menuText', async (t) => {
     const client = (await startTestServer(t)).createClient();
     const menuText = 'Drinks'.padEnd(MAX_MENU_TEXT_LENGTH - MENU_TEXT.length, '\n') + MENU_TEXT;

@@ -51,8 +51,13 @@ describeRefusals(400, 'invalid_request', [
   ],
   ['an unknown platform', /platform/, (client) => client.postPurchase({ platform: 'web' })],
   ['no token', /purchaseToken/, (client) => client.postPurchase({ platform: 'ios' })],
-  ['no body', /body/, (client) => client.sendRequest('/entitlement', { method: 'POST' })],
+  ['no body', /Content-Type/, (client) => client.sendRequest('/entitlement', { method: 'POST' })],
   ['malformed JSON', /body/, (client) => postRawBody(client, '/events', 'application/json', '{')],
+  [
+    'JSON with another content type',
+    /Content-Type/,
+    (client) => postRawBody(client, '/entitlement', 'text/plain', '{}'),
+  ],
   [
     'JSON for a form',
     /Content-Type/,
@@ -89,6 +94,7 @@ describeRefusals(413, 'too_large', [
     (client) => client.postPick({ menuText: 'a'.repeat(MAX_MENU_TEXT_LENGTH + 1) }),
   ],
   ['a long field', /context/, (client) => client.postPick({ context: ' '.repeat(200_000) })],
+  ['a long text file', /context/, (client) => client.postPick({ context: Buffer.alloc(200_000) })],
   ['long JSON', /body/, (client) => client.postPurchase({ purchaseToken: 'a'.repeat(40_000) })],
 ]);
 

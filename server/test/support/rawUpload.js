@@ -6,11 +6,14 @@ const { json } = require('node:stream/consumers');
 
 const { buildFormData } = require('./apiClient');
 
-async function encodeForm(fields) {
+async function encodeForm(fields, { isChunked = false } = {}) {
   const response = new Response(buildFormData(fields));
   const body = Buffer.from(await response.arrayBuffer());
   const contentType = response.headers.get('Content-Type');
-  return { body, headers: { 'Content-Length': body.length, 'Content-Type': contentType } };
+  const framing = isChunked
+    ? { 'Transfer-Encoding': 'chunked' }
+    : { 'Content-Length': body.length };
+  return { body, headers: { ...framing, 'Content-Type': contentType } };
 }
 
 function openRequest(url, headers) {
@@ -34,8 +37,8 @@ function postEncodedForm(url, { headers, body }) {
 }
 
 /** Resolves once the server has the headers. `finish` sends the body; `abort` disconnects. */
-async function startPartialUpload(url, fields) {
-  const { headers, body } = await encodeForm(fields);
+async function startPartialUpload(url, fields, encodingOptions) {
+  const { headers, body } = await encodeForm(fields, encodingOptions);
   const request = openRequest(url, { ...headers, Expect: '100-continue' });
   await once(request, 'continue');
   return { finish: () => sendBody(request, body), abort: () => once(request.destroy(), 'error') };

@@ -1,23 +1,31 @@
 // Decides which installs have Premium. A stored purchase is verified again when it is used after
 // its refresh time, which is how renewals and refunds arrive without the client reporting them.
-const { MS_PER_HOUR, MS_PER_MINUTE } = require('@aftersip/common/time');
+const { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } = require('@aftersip/common/time');
 
 const { ApiError, redactError } = require('../errors');
 const { findPurchase, saveActivation, savePurchase, scheduleRefresh } = require('./purchaseTables');
 
 const REFRESH_INTERVAL_MS = 6 * MS_PER_HOUR;
 const RETRY_INTERVAL_MS = 5 * MS_PER_MINUTE;
+// Equal to the app's offline grace period.
+const OUTAGE_GRACE_MS = 3 * MS_PER_DAY;
 const STORE_TIMEOUT_MS = 8_000;
 const FREE_ENTITLEMENT = { premium: false, expiresAt: null };
 
-function isActive(purchase, time) {
-  return purchase.expiresAt !== null && purchase.expiresAt > time;
+function wasActiveWhenVerified({ expiresAt, verifiedAt }) {
+  return expiresAt !== null && expiresAt > verifiedAt;
+}
+
+// An active purchase is verified again at its expiry, so the grace period applies only while the
+// store cannot report whether it was renewed.
+function grantsPremium(purchase, now) {
+  return wasActiveWhenVerified(purchase) && now < purchase.expiresAt + OUTAGE_GRACE_MS;
 }
 
 // Apple's client has no timeout option.
 function rejectAfterTimeout(timeoutMs) {
   return new Promise((_resolve, reject) => {
-    const error = new Error(`No answer within ${timeoutMs} ms`);
+    const error = new Error(`No response within timeoutMs (${timeoutMs})`);
     setTimeout(reject, timeoutMs, error).unref();
   });
 }
@@ -38,7 +46,7 @@ function createEntitlements({ db, purchaseVerifiers, logger, getNow }) {
   async function saveVerifiedPurchase(purchase) {
     const { expiresAt, verifiedAt } = purchase;
     const intervalEnd = verifiedAt + REFRESH_INTERVAL_MS;
-    const refreshAt = isActive(purchase, verifiedAt)
+    const refreshAt = wasActiveWhenVerified(purchase)
       ? Math.min(expiresAt, intervalEnd)
       : intervalEnd;
     await savePurchase(db, { ...purchase, refreshAt });
@@ -71,7 +79,7 @@ function createEntitlements({ db, purchaseVerifiers, logger, getNow }) {
     const now = getNow().getTime();
     const isStale = now >= storedPurchase.refreshAt;
     const purchase = isStale ? await refreshPurchase(storedPurchase, verifier) : storedPurchase;
-    if (!isActive(purchase, now)) return FREE_ENTITLEMENT;
+    if (!grantsPremium(purchase, now)) return FREE_ENTITLEMENT;
     return { premium: true, expiresAt: new Date(purchase.expiresAt).toISOString() };
   }
 
@@ -85,7 +93,7 @@ function createEntitlements({ db, purchaseVerifiers, logger, getNow }) {
     const purchase = { ...state, storeName: verifier.storeName, purchaseToken, verifiedAt };
     // Saved even when inactive, so that a refund reaches every install that the purchase serves.
     await saveVerifiedPurchase(purchase);
-    if (!isActive(purchase, verifiedAt)) {
+    if (!wasActiveWhenVerified(purchase)) {
       throw new ApiError('purchase_not_valid', 'purchaseToken: The subscription is not active');
     }
     await saveActivation(db, installId, purchase);
@@ -94,4 +102,10 @@ function createEntitlements({ db, purchaseVerifiers, logger, getNow }) {
   return { activatePurchase, getEntitlement };
 }
 
-module.exports = { REFRESH_INTERVAL_MS, RETRY_INTERVAL_MS, STORE_TIMEOUT_MS, createEntitlements };
+module.exports = {
+  OUTAGE_GRACE_MS,
+  REFRESH_INTERVAL_MS,
+  RETRY_INTERVAL_MS,
+  STORE_TIMEOUT_MS,
+  createEntitlements,
+};

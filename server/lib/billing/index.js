@@ -3,7 +3,7 @@
 // A purchase verifier is `{ storeName, verifyPurchase(purchaseToken) }`. `verifyPurchase` requests
 // the subscription's current state from the store and resolves with `{ purchaseId, expiresAt }`,
 // or with null when the token identifies no Premium purchase. `expiresAt` is a timestamp, or null
-// when the store grants no access. It rejects when the store gives no answer.
+// when the store grants no access. It rejects when the store does not respond.
 const { createAppStoreVerifier } = require('./appStore');
 const { createEntitlements } = require('./entitlements');
 const { createGooglePlayVerifier } = require('./googlePlay');

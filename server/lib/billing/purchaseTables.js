@@ -6,7 +6,8 @@ const MAX_INSTALLS_PER_PURCHASE = 5;
 async function findPurchase(db, installId) {
   const { rows } = await db.execute({
     sql: `SELECT store_name AS storeName, purchase_id AS purchaseId,
-                 purchase_token AS purchaseToken, expires_at AS expiresAt, refresh_at AS refreshAt
+                 purchase_token AS purchaseToken, expires_at AS expiresAt,
+                 verified_at AS verifiedAt, refresh_at AS refreshAt
           FROM activations JOIN purchases USING (store_name, purchase_id)
           WHERE install_id = ?`,
     args: [installId],
@@ -14,7 +15,7 @@ async function findPurchase(db, installId) {
   return rows[0];
 }
 
-/** Stores `purchase` unless a later verification is stored: a slow answer cannot undo a refund. */
+/** Stores `purchase` unless a later verification exists: a slow response cannot undo a refund. */
 async function savePurchase(db, purchase) {
   await db.execute({
     sql: `INSERT INTO purchases

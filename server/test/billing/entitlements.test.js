@@ -65,17 +65,17 @@ test('restoring an inactive purchase keeps the active one', async (t) => {
   assert.equal(await client.isPremium(), true);
 });
 
-test('a slow answer from before a refund does not undo it', async (t) => {
+test('a slow response from before a refund does not undo it', async (t) => {
   const { verifier, server, client } = await setUpServer(t);
   const store = new EventEmitter();
   verifier.verifyPurchase = () => new Promise((resolve) => store.emit('query', resolve));
   const slowRequest = client.postPurchase(PURCHASE);
-  const [answerSlowQuery] = await once(store, 'query');
+  const [resolveSlowQuery] = await once(store, 'query');
 
   server.advanceClock(1);
   verifier.verifyPurchase = async () => REFUNDED_STATE;
   await client.postPurchase(PURCHASE);
-  answerSlowQuery(ACTIVE_STATE);
+  resolveSlowQuery(ACTIVE_STATE);
   await slowRequest;
 
   assert.equal(await client.isPremium(), false);
@@ -90,7 +90,7 @@ test('a server ignores a stored purchase from a verifier that it does not have',
   assert.equal(await productionServer.createClient({ installId }).isPremium(), false);
 });
 
-test('a store that never answers is billing_unavailable after the timeout', async (t) => {
+test('a store that never responds is billing_unavailable after the timeout', async (t) => {
   t.mock.timers.enable({ apis: ['setTimeout'] });
   const entitlements = createEntitlements({
     purchaseVerifiers: { ios: { storeName: 'test', verifyPurchase: () => new Promise(() => {}) } },

@@ -5,7 +5,11 @@ const { describe, test } = require('node:test');
 const { PREMIUM_ALLOWANCE } = require('@aftersip/common/allowance');
 const { MS_PER_DAY } = require('@aftersip/common/time');
 
-const { REFRESH_INTERVAL_MS, RETRY_INTERVAL_MS } = require('../../lib/billing/entitlements');
+const {
+  OUTAGE_GRACE_MS,
+  REFRESH_INTERVAL_MS,
+  RETRY_INTERVAL_MS,
+} = require('../../lib/billing/entitlements');
 const { assertRefusal } = require('../support/apiClient');
 const { startMockAppStore } = require('../support/mockAppStore');
 const { startMockGooglePlay } = require('../support/mockGooglePlay');
@@ -116,6 +120,31 @@ for (const [storeName, startMockStore] of Object.entries(MOCK_STORES)) {
       store.failureStatus = 500;
       server.advanceClock(REFRESH_INTERVAL_MS);
       assert.equal(await client.isPremium(), true);
+    });
+
+    test('a store outage at the renewal date does not end Premium', async (t) => {
+      const { store, server, client } = await setUpSubscriber(t);
+      store.failureStatus = 500;
+      server.advanceClock(PERIOD_MS);
+      // The second request falls within the retry interval, so it uses the stored purchase.
+      assert.deepEqual([await client.isPremium(), await client.isPremium()], [true, true]);
+    });
+
+    test('a store outage that outlasts the grace period ends Premium', async (t) => {
+      const { store, server, client } = await setUpSubscriber(t);
+      store.failureStatus = 500;
+      server.advanceClock(PERIOD_MS + OUTAGE_GRACE_MS);
+      assert.equal(await client.isPremium(), false);
+    });
+
+    test('an expiry that the store confirms after an outage ends Premium', async (t) => {
+      const { store, server, client } = await setUpSubscriber(t);
+      store.failureStatus = 500;
+      server.advanceClock(PERIOD_MS);
+      await client.getEntitlement();
+      store.failureStatus = null;
+      server.advanceClock(RETRY_INTERVAL_MS);
+      assert.equal(await client.isPremium(), false);
     });
 
     test('a failed refresh is retried only after the retry interval', async (t) => {

@@ -1,4 +1,4 @@
-// Enforces the free tier. An install is charged only after its answer exists, so a refusal, a
+// Enforces the free tier. An install is charged only after its result exists, so a refusal, a
 // failed read, a dropped connection or a server crash leaves nothing to refund.
 const {
   PREMIUM_ALLOWANCE,
@@ -50,29 +50,29 @@ function createQuota({ db, entitlements, getNow }) {
     }
   }
 
-  async function answerAndCharge(request, buildAnswer) {
+  async function processRequest(request, computeResult, arrivalTime) {
     request.signal.throwIfAborted();
     const { premium, allowance } = await getStatus(request);
     assertAllowanceLeft(allowance, request.feature);
-    const answer = await buildAnswer();
-    return { ...answer, allowance: premium ? allowance : await chargeInstall(request) };
+    if (getNow() - arrivalTime > MAX_LOCK_WAIT_MS) {
+      throw new ApiError('busy', 'This install has too many requests in progress');
+    }
+    const result = await computeResult();
+    return { ...result, allowance: premium ? allowance : await chargeInstall(request) };
   }
 
   /**
-   * Runs `buildAnswer` as one use of `request.feature` ('scan' or 'pick') and returns its result
+   * Runs `computeResult` as one use of `request.feature` ('scan' or 'pick') and returns its result
    * with the remaining `allowance`. `request` also has `installId`, `localDate` and `signal`.
    *
    * An install's requests run one at a time, so that it cannot fill the reading queue with photos
    * that its allowance does not cover. Atomicity across processes comes from `chargeInstall`.
    */
-  function runMetered(request, buildAnswer) {
+  function runMetered(request, computeResult) {
     const arrivalTime = getNow();
-    return runExclusive(request.installId, () => {
-      if (getNow() - arrivalTime > MAX_LOCK_WAIT_MS) {
-        throw new ApiError('busy', 'This install has too many requests in progress');
-      }
-      return answerAndCharge(request, buildAnswer);
-    });
+    return runExclusive(request.installId, () =>
+      processRequest(request, computeResult, arrivalTime),
+    );
   }
 
   return { getStatus, runMetered };

@@ -44,3 +44,15 @@ test("a request that waited a minute for its install's earlier request is busy",
   await assert.rejects(waitingPick, { code: 'busy' });
   await slowPick;
 });
+
+test('a request that waited a minute and has no allowance left is quota_used', async (t) => {
+  let time = 0;
+  const quota = await openQuota(t, { getNow: () => new Date(time) });
+  const scanRequest = { ...PICK_REQUEST, feature: 'scan' };
+  const slowScan = quota.runMetered(scanRequest, () => {
+    time += MS_PER_MINUTE;
+  });
+  const waitingScan = quota.runMetered(scanRequest, () => ({}));
+  await assert.rejects(waitingScan, { code: 'quota_used' });
+  await slowScan;
+});

@@ -15,10 +15,27 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 const SHUTDOWN_TIMEOUT_MS = 60_000;
 const SHUTDOWN_SIGNALS = ['SIGTERM', 'SIGINT'];
 
-async function closeHttpServer(httpServer) {
+function trackOpenSockets(httpServer) {
+  const sockets = new Set();
+  httpServer.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+  return sockets;
+}
+
+async function closeHttpServer(httpServer, sockets) {
+  function closeIdleConnections() {
+    httpServer.closeIdleConnections();
+    // Node leaves out connections without a first request, which browsers and proxies open early.
+    for (const socket of sockets) {
+      if (socket.bytesRead === 0) socket.destroy();
+    }
+  }
+
   // A keep-alive connection would otherwise stay open after its response and accept more requests.
   httpServer.prependListener('request', (_req, res) => res.setHeader('Connection', 'close'));
-  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const idleTimer = setInterval(closeIdleConnections, IDLE_CHECK_INTERVAL_MS);
   const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
   clearInterval(idleTimer);
@@ -31,8 +48,9 @@ async function startHttpServer(app, { host, port }) {
     { requestTimeout: UPLOAD_TIMEOUT_MS, connectionsCheckingInterval: TIMEOUT_CHECK_INTERVAL_MS },
     app,
   );
+  const sockets = trackOpenSockets(httpServer);
   await once(httpServer.listen({ host, port }), 'listening');
-  return { port: httpServer.address().port, close: () => closeHttpServer(httpServer) };
+  return { port: httpServer.address().port, close: () => closeHttpServer(httpServer, sockets) };
 }
 
 // The listeners stay attached, because a terminal and npm each deliver the same signal.

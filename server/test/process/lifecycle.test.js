@@ -1,6 +1,8 @@
 // The production entry point as a real process: start-up, a shared database and shutdown.
 const assert = require('node:assert/strict');
 const { randomUUID } = require('node:crypto');
+const { once } = require('node:events');
+const net = require('node:net');
 const { test } = require('node:test');
 
 const { formatUtcDate } = require('@aftersip/common/time');
@@ -51,4 +53,16 @@ test('SIGTERM lets a request in flight finish, then exits with 0', async (t) => 
   await server.waitForLog('Server stopping');
   assert.equal((await upload.finish()).status, 200);
   assert.equal(await exitCode, 0);
+});
+
+test('SIGTERM closes a connection without a request before the shutdown timeout', async (t) => {
+  const server = await startServer(t);
+  const { hostname, port } = new URL(server.url);
+  const unusedSocket = net.connect(port, hostname);
+  await once(unusedSocket, 'connect');
+  const upload = await startPartialUpload(`${server.url}/scan`, { localDate: 'invalid' });
+  server.stop();
+  await once(unusedSocket, 'close');
+  // The shutdown timeout would have closed this upload's connection as well.
+  assertRefusal(await upload.finish(), 400, 'invalid_request');
 });

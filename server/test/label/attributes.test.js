@@ -29,6 +29,11 @@ describe('label style', () => {
     assert.equal(drink.style, 'Medium Roast');
   });
 
+  test('is the process of a coffee without a roast level', () => {
+    const drink = parseLabelLines([80, 'HARWICK COFFEE'], [24, 'Process: Honey']);
+    assert.equal(drink.style, 'Honey');
+  });
+
   test('is null where nothing implies one', () => {
     const drink = parseLabelLines([80, 'BELMORA'], [30, 'WINE']);
     assert.equal(drink.style, null);
@@ -51,6 +56,11 @@ describe('label origin', () => {
     assert.equal(drink.origin, 'Italy');
   });
 
+  test('is that of the brand where the printed style has none', () => {
+    const drink = parseLabelLines([80, 'JAMESON'], [30, 'BLENDED MALT']);
+    assert.equal(drink.origin, 'Ireland');
+  });
+
   test("is not the importer's country", () => {
     const drink = parseLabelLines(
       [80, 'BELMORA'],
@@ -70,6 +80,11 @@ describe('label ABV', () => {
   test('is the marked percentage', () => {
     const drink = parseLabelLines([80, 'BELMORA'], [30, '15% Merlot'], [20, '14% vol']);
     assert.equal(drink.abv, 14);
+  });
+
+  test('follows a litre sign that was read as a digit', () => {
+    const drink = parseLabelLines([80, 'HARWICK'], [40, 'LAGER'], [20, '0,514,9% vol']);
+    assert.equal(drink.abv, 4.9);
   });
 
   test('is not a share of a blend', () => {

@@ -93,4 +93,34 @@ describe('label name', () => {
     const drink = parseLabelLines([60, "MILLER'S OF THE GLEN"], [30, 'LAGER']);
     assert.equal(drink.name, "Miller's of the Glen Lager");
   });
+
+  test('joins words that are scaled to one width', () => {
+    const drink = parseLabelLines([30, 'Harwick Brewery'], [140, 'GREY'], [80, 'HERONRY']);
+    assert.equal(drink.name, 'Grey Heronry');
+  });
+
+  test('includes a small article above the title', () => {
+    const drink = parseLabelLines([24, 'THE'], [80, 'TRESSEL'], [40, 'MERLOT']);
+    assert.equal(drink.name, 'The Tressel Merlot');
+  });
+
+  test('uses the clearer reading of a repeated title', () => {
+    const drink = parseLabelLines(
+      [36, 'HARWICK'],
+      [24, 'SINCE 1901'],
+      [80, 'HARWIGK', { confidence: 0.88 }],
+      [30, 'LAGER'],
+    );
+    assert.equal(drink.name, 'Harwick Lager');
+  });
+
+  test('leaves out an adjective that only describes', () => {
+    const drink = parseLabelLines([80, 'HARWICK'], [50, 'OOLONG'], [30, 'BOLD & CLASSIC']);
+    assert.equal(drink.name, 'Harwick Oolong');
+  });
+
+  test('keeps a common word that resembles a term', () => {
+    const drink = parseLabelLines([30, 'Harwick Brewery'], [80, 'SPECIAL DELIVERY']);
+    assert.equal(drink.name, 'Special Delivery');
+  });
 });

@@ -7,6 +7,11 @@ const { LABEL_TEMPLATE_COUNT, generateLabel } = require('../support/generatedLab
 const { renderLabelImage } = require('../support/labelImages');
 
 const READER_TIMEOUT_MS = 120_000;
+const TEXTS_BY_SCRIPT = {
+  Cyrillic: ['СТАРАЯ ГОРКА', 'ВИНО БЕЛОЕ'],
+  Greek: ['ΚΤΗΜΑ ΑΝΕΜΟΣ', 'ΛΕΥΚΟΣ ΞΗΡΟΣ'],
+  Hebrew: ['יקב הגבעה', 'יין לבן יבש'],
+};
 
 describe('parseLabel on photos', () => {
   const reader = createReaderPool({ processCount: 1, timeoutMs: READER_TIMEOUT_MS });
@@ -19,6 +24,14 @@ describe('parseLabel on photos', () => {
     test(`reads every field of generated label ${seed}`, async () => {
       const { image, drink } = await generateLabel(seed);
       assert.deepEqual(await scanImage(image), drink);
+    });
+  }
+
+  for (const [script, texts] of Object.entries(TEXTS_BY_SCRIPT)) {
+    test(`returns null for a label in ${script}`, async () => {
+      const lines = [...texts, '2019', '13% vol'].map((text) => ({ text, fontSize: 60 }));
+      const image = await renderLabelImage({ lines, fontFamily: 'DejaVu Sans' });
+      assert.equal(await scanImage(image), null);
     });
   }
 

@@ -47,16 +47,6 @@ describe('label producer', () => {
     assert.equal(drink.producer, 'Harwick');
   });
 
-  test('is the upper of two titles', () => {
-    const drink = parseLabelLines([40, 'HARWICK'], [90, 'NIGHT FERRY'], [30, 'STOUT']);
-    assert.equal(drink.producer, 'Harwick');
-  });
-
-  test('is the name under the appellation of a wine', () => {
-    const drink = parseLabelLines([80, 'WINTER FOX'], [40, 'BAROLO'], [36, 'BELMORA']);
-    assert.equal(drink.producer, 'Belmora');
-  });
-
   test('is not text from the next bottle on the shelf', () => {
     const drink = parseLabelLines([70, 'TRESSEL', { centerX: 0 }], [100, 'HARWICK'], [40, 'LAGER']);
     assert.equal(drink.producer, 'Harwick');
@@ -70,5 +60,40 @@ describe('label producer', () => {
   test('is null where the only other text is illegible', () => {
     const drink = parseLabelLines([60, 'Xq4rn', { confidence: 0.65 }], [80, 'BAROLO']);
     assert.equal(drink.producer, null);
+  });
+
+  test('is not a similar brand of another collection', () => {
+    const drink = parseLabelLines([80, 'Wrenfield', { confidence: 0.93 }], [40, 'VODKA']);
+    assert.equal(drink.producer, 'Wrenfield');
+  });
+
+  test('is not completed to a longer known word', () => {
+    const drink = parseLabelLines([80, 'Brenner', { confidence: 0.93 }], [40, 'VODKA']);
+    assert.equal(drink.producer, 'Brenner');
+  });
+
+  test('is not a marker without a name', () => {
+    const drink = parseLabelLines([80, 'BELMORA'], [24, 'CAFFE IN GRANI']);
+    assert.equal(drink.producer, 'Belmora');
+  });
+
+  test('is the title that the web address names', () => {
+    const drink = parseLabelLines(
+      [40, 'NIGHT FERRY'],
+      [80, 'HARWICK'],
+      [30, 'STOUT'],
+      [16, 'www.harwick.com'],
+    );
+    assert.equal(drink.producer, 'Harwick');
+  });
+
+  test('is the firm in a web address that names no title', () => {
+    const drink = parseLabelLines([80, 'NIGHT FERRY'], [30, 'STOUT'], [16, 'harwickbrewing.com']);
+    assert.equal(drink.producer, 'Harwick Brewing');
+  });
+
+  test('is not the owner of an unrelated web address', () => {
+    const drink = parseLabelLines([80, 'HARWICK'], [30, 'STOUT'], [16, 'responsibility.org']);
+    assert.equal(drink.producer, 'Harwick');
   });
 });

@@ -78,9 +78,10 @@ function inferAttributes(label, producer) {
     producer,
   );
   const fallback = identifyBlocks(blocks, label.collection, producer);
+  const brand = identifyBlocks([], label.collection, producer);
   return {
     style: selectStyle(label, primary.style ?? fallback.style),
-    origin: primary.origin ?? fallback.origin ?? findAddressOrigin(blocks),
+    origin: primary.origin ?? fallback.origin ?? brand.origin ?? findAddressOrigin(blocks),
   };
 }
 

@@ -40,10 +40,10 @@ function isPlausibleAbv(abv, collection) {
   return abv === null || (range !== undefined && abv >= range.min && abv <= range.max);
 }
 
-/** Returns the collection with the most votes, or Other if there are none. */
+/** Returns the collection with the most votes. Without any, the container decides, or else Other. */
 function selectCollection(wordVotes, numbers) {
   const abv = numbers.isAbvCertain || numbers.hasVolume ? numbers.abv : null;
-  const totals = new Map([['Other', 0]]);
+  const totals = new Map([[numbers.containerCollection ?? 'Other', 0]]);
   for (const vote of [...wordVotes, ...listNumberVotes(numbers)]) {
     const collection = resolveCollection(vote, wordVotes, abv);
     const factor = isPlausibleAbv(abv, collection) ? 1 : IMPLAUSIBLE_ABV_FACTOR;

@@ -1,6 +1,7 @@
 // Finds the generic words that can complete a name: the style, the place and the qualifiers.
 const { buildNameKey } = require('@aftersip/common/text');
 const { findSpanOfKind } = require('../vocabulary/spans');
+const { splitWords } = require('../vocabulary/words');
 
 const QUALIFIER_KINDS = ['qualifier', 'descriptor'];
 const MIN_QUALIFIER_PROMINENCE = 0.3;
@@ -28,12 +29,19 @@ function extractTerms(block, kinds) {
   return spans.length === 1 && spans[0].kind === 'style' ? shortenStyle(text, spans[0].name) : text;
 }
 
+/** "Classic" completes a name on a line of its own, but only describes in "Bold & Classic". */
+function isDescription({ text, spans }) {
+  const isAdjective = ({ kind, collection, name }) =>
+    kind === 'qualifier' && collection === null && !name.includes(' ');
+  return spans.every(isAdjective) && splitWords(text).length > spans.length;
+}
+
 /** Returns `{ style, place, qualifiers }` as blocks. `style` and `place` can be undefined. */
 function findDesignations({ blocks, collection }) {
   const placeKinds = PLACE_KINDS[collection] ?? [];
   const termKinds = ['style', 'roast', ...QUALIFIER_KINDS, ...placeKinds];
   const designations = blocks
-    .filter((block) => block.role === 'designation')
+    .filter((block) => block.role === 'designation' && !isDescription(block))
     .map((block) => ({ ...block, text: extractTerms(block, termKinds) }));
   const findByKind = (kinds) =>
     designations.find(({ spans }) =>

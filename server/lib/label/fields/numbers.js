@@ -9,8 +9,13 @@ const VOLUME_PATTERN =
 const WEIGHT_PATTERN =
   /(?<![\d.,])\d{1,4}(?:[.,]\d{1,2})? ?(?:g|gr|grams?|kg|[o0]z|lbs?)\.? ?[e℮]?(?!\p{L})/giu;
 
-// Oil and shampoo also come in 250 ml, 500 ml and 1 l, but rarely in these sizes.
-const BOTTLE_SIZE_PATTERN = /^(?:(?:7[05]0|330|355|375|440|473|568) ?m|0[.,](?:75?|33) ?l|\d+ ?c)/i;
+// The standard containers of each trade. Oil and shampoo rarely come in these sizes.
+const CONTAINER_PATTERNS = {
+  Wine: /^(?:750 ?m|75 ?c|0[.,]75 ?l)/i,
+  Spirits: /^(?:700 ?m|70 ?c|0[.,]70? ?l)/i,
+  Beer: /^(?:(?:440|568) ?m|1 ?pint)/i,
+};
+const OTHER_BOTTLE_SIZE_PATTERN = /^(?:(?:330|355|375|473|720) ?m|0[.,]33 ?l|1[26] ?f|\d+ ?c)/i;
 
 const YEAR_PATTERN = /(?<![\d.,/-])(?:1\d|20)\d\d(?![\d%/-]|[.,]\d)/g;
 const MIN_VINTAGE = 1950;
@@ -75,12 +80,18 @@ function readNumbers(lines) {
   const text = lines.map((line) => line.text).join('\n');
   const abvMatch = findLabelAbv(lines);
   const volumes = text.match(VOLUME_PATTERN) ?? [];
+  const hasVolumeOf = (pattern) => volumes.some((volume) => pattern.test(volume));
+  const containerCollection =
+    Object.keys(CONTAINER_PATTERNS).find((name) => hasVolumeOf(CONTAINER_PATTERNS[name])) ?? null;
+  const vintage = findVintage(text);
   return {
     abv: abvMatch?.abv ?? null,
     isAbvCertain: abvMatch !== undefined && abvMatch.notation !== 'unmarked',
     hasVolume: volumes.length > 0,
-    hasBottleSize: volumes.some((volume) => BOTTLE_SIZE_PATTERN.test(volume)),
-    vintage: findVintage(text),
+    hasBottleSize: containerCollection !== null || hasVolumeOf(OTHER_BOTTLE_SIZE_PATTERN),
+    containerCollection,
+    vintage,
+    hasVintageLine: lines.some((line) => line.text === vintage),
     age: findAgeStatement(text) ?? findBareNumber(lines, BARE_AGE_PATTERN, MIN_BARE_AGE_SIZE),
     nameNumber: findBareNumber(lines, BARE_NUMBER_PATTERN, MIN_BARE_NUMBER_SIZE),
     priceCount: text.match(PRICE_PATTERN)?.length ?? 0,

@@ -1,8 +1,10 @@
-// Finds who made the drink: a known brand, a name with a marker, or a title by its position.
+// Finds who made the drink: a known brand, a name with a marker, a web address, or else a title.
+const { buildNameKey } = require('@aftersip/common/text');
 const { LEGAL_KINDS } = require('../layout/roles');
-const { findSpanOfKind } = require('../vocabulary/spans');
-const { removeDesignation } = require('../layout/titles');
-const { hasListedWord, isDistinctiveWord, splitWords } = require('../vocabulary/words');
+const { findSpanOfKind, listSpansOfKind } = require('../vocabulary/spans');
+const { isDistinctiveWord, splitWords } = require('../vocabulary/words');
+const { findSiteTitle, guessProducer } = require('./producerTitle');
+const { parseFirmName } = require('./website');
 
 // Added to the prominence of a candidate's block.
 const KNOWN_BRAND_BONUS = 0.6;
@@ -11,8 +13,9 @@ const MARKER_BONUS = 0.3;
 const MIN_MARKED_NAME_CONFIDENCE = 0.8;
 const MAX_MARKED_NAME_WORD_COUNT = 6;
 const NAME_END_PATTERN = /[,，;•·|(]| [-–] |\d{3}/;
-const PRODUCT_KINDS = ['style', 'qualifier', 'descriptor', 'region', 'country', 'place'];
-const BYLINE_PATTERN = /^(?:by|par) /i;
+
+// A web address is removed from the blocks, and ranks as the smallest legal text.
+const WEB_ADDRESS_BLOCK = { role: 'legal', prominence: 0, top: Infinity };
 
 function findKnownBrand(block, collection) {
   const span = block.spans.find(
@@ -45,43 +48,21 @@ function findMarkedName(block) {
   const end = findNameEnd(block, start);
   const text = block.text.slice(start, end);
   const brand = block.text.slice(start, Math.min(suffix?.start ?? end, end));
+  const isMarkerOnly = buildNameKey(brand) === buildNameKey(prefix?.name ?? '');
   const isName =
     splitWords(brand).some(isDistinctiveWord) &&
     splitWords(text).length <= MAX_MARKED_NAME_WORD_COUNT;
-  if (!isName || block.role === 'prefix') return null;
+  if (!isName || isMarkerOnly || block.role === 'prefix') return null;
   return { text, brand, block, score: block.prominence + MARKER_BONUS };
 }
 
-/** On a wine label, a smaller name below every designation is the grower's. */
-function isSignature(title, mainTitle, blocks) {
-  const designations = blocks.filter(
-    ({ role, top }) => role === 'designation' && top > mainTitle.top,
-  );
-  return (
-    designations.length > 0 &&
-    designations.every(
-      ({ top, prominence }) => top < title.top || prominence < title.prominence / 2,
-    )
-  );
-}
-
-/** Returns 1 if `title` reads as a person or a firm ("Tern Coffee"), -1 as a product, or else 0. */
-function computeProducerScore(title) {
-  if (findSpanOfKind(title, PRODUCT_KINDS) || hasListedWord(title.text, 'productWords')) return -1;
-  const collectionWord = findSpanOfKind(title, ['collection']);
-  if (collectionWord) return collectionWord.start > 0 ? 1 : -1;
-  return BYLINE_PATTERN.test(title.text) || hasListedWord(title.text, 'givenNames') ? 1 : 0;
-}
-
-function selectTitleByPosition({ titles, blocks, collection }) {
-  const candidates = titles.filter((title) => !findSpanOfKind(title, ['cuveePrefix']));
-  const [mainTitle, secondTitle] = candidates;
-  if (!secondTitle) return mainTitle;
-
-  const scoreDifference = computeProducerScore(secondTitle) - computeProducerScore(mainTitle);
-  if (scoreDifference !== 0) return scoreDifference > 0 ? secondTitle : mainTitle;
-  if (collection === 'Wine' && isSignature(secondTitle, mainTitle, blocks)) return secondTitle;
-  return secondTitle.top < mainTitle.top ? secondTitle : mainTitle;
+/** Where the only title is not in the web address, it names the product, and the address the firm. */
+function findSiteOwner(label) {
+  const { siteName, titles, blocks } = label;
+  const isImported = listSpansOfKind(blocks, ['importer']).length > 0;
+  if (!siteName || isImported || titles.length > 1 || findSiteTitle(label)) return null;
+  const text = parseFirmName(siteName);
+  return text && { text, brand: text, block: WEB_ADDRESS_BLOCK };
 }
 
 /**
@@ -94,12 +75,7 @@ function selectProducer(label) {
     .flatMap((block) => [findKnownBrand(block, label.collection), findMarkedName(block)])
     .filter(Boolean)
     .sort((first, second) => second.score - first.score);
-  if (bestCandidate) return bestCandidate;
-
-  const block = selectTitleByPosition(label);
-  if (!block) return null;
-  const removeByline = (text) => text.replace(BYLINE_PATTERN, '');
-  return { text: removeByline(removeDesignation(block)), brand: removeByline(block.text), block };
+  return bestCandidate ?? findSiteOwner(label) ?? guessProducer(label);
 }
 
 module.exports = { selectProducer };

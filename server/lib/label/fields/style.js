@@ -11,6 +11,19 @@ const WINE_COLOR_PATTERN = /^(Red|White) Wine$/;
 
 const ROAST_LEVEL_PATTERN = /^(?:roast(?: level)?:? ?)?(light|medium|dark)$/i;
 
+// "Natural" and "honey" have other meanings, so they count only beside the word "process".
+const PROCESSES = 'washed|natural|honey|anaerobic';
+const PROCESS_PATTERN = new RegExp(
+  `^process(?:ing)?:? ?(?:fully )?(${PROCESSES})|(${PROCESSES}) process\\b|^(?:fully )?(washed)$`,
+  'i',
+);
+
+/** Returns how a coffee's cherries were processed, such as "Washed", or null. */
+function findProcess(blocks) {
+  const match = blocks.map(({ text }) => PROCESS_PATTERN.exec(text)).find(Boolean);
+  return match ? formatName(match.slice(1).find(Boolean)) : null;
+}
+
 function findRoast(blocks) {
   const [span] = listSpansOfKind(blocks, ['roast']);
   if (span) return span.name;
@@ -31,7 +44,7 @@ function findPrintedStyle(blocks, style) {
 
 /** Returns the style to show, given the `knownStyle` (or null) that the drink's terms imply. */
 function selectStyle({ blocks, collection }, knownStyle) {
-  if (collection === 'Coffee') return findRoast(blocks) ?? knownStyle;
+  if (collection === 'Coffee') return findRoast(blocks) ?? findProcess(blocks) ?? knownStyle;
   if (!COLLECTIONS_WITH_LOCAL_STYLES.includes(collection)) return knownStyle;
   if (knownStyle)
     return WINE_COLOR_PATTERN.exec(knownStyle)?.[1] ?? findPrintedStyle(blocks, knownStyle);
@@ -39,4 +52,4 @@ function selectStyle({ blocks, collection }, knownStyle) {
   return qualifiers.find((span) => span.collection === collection)?.name ?? null;
 }
 
-module.exports = { selectStyle };
+module.exports = { findProcess, selectStyle };

@@ -1,4 +1,6 @@
 // Weighs each known word on a label as a vote for a collection.
+const { isWeakEvidence } = require('./evidence');
+const { findProcess } = require('./style');
 
 // Terms name a drink or its source. The other spans, such as "brewed by", only accompany one.
 const TERM_WEIGHTS = { style: 3, collection: 3, roast: 3, producer: 3, region: 2 };
@@ -21,6 +23,13 @@ const COCKTAIL_FACTOR = 0.6;
 // In "Coffee Stout" and "Whisky Liqueur" only the last noun says what the drink is.
 const MODIFIER_FACTOR = 0.3;
 const NOUN_KINDS = ['style', 'collection'];
+
+const PROCESS_VOTE = {
+  collection: 'Coffee',
+  weight: TERM_WEIGHTS.style,
+  isTerm: true,
+  isWeak: false,
+};
 
 function isModifier(span, block) {
   const headNoun = block.spans.findLast(
@@ -46,7 +55,7 @@ function computeWeight(span, block) {
   return weight;
 }
 
-/** Returns `[{ collection, weight, isTerm }]`. A word that is repeated votes once. */
+/** Returns `[{ collection, weight, isTerm, isWeak }]`. A word that is repeated votes once. */
 function listVotes(blocks) {
   const votesByName = new Map();
   for (const block of blocks) {
@@ -57,10 +66,11 @@ function listVotes(blocks) {
         collection,
         weight: computeWeight(span, block),
         isTerm: kind in TERM_WEIGHTS,
+        isWeak: isWeakEvidence(span, block),
       });
     }
   }
-  return [...votesByName.values()];
+  return [...votesByName.values(), ...(findProcess(blocks) ? [PROCESS_VOTE] : [])];
 }
 
 module.exports = { listVotes };

@@ -12,17 +12,26 @@ const TYPICAL_ASPECT_RATIO = 1.6;
 const MIN_ASPECT_RATIO = 1.2;
 const MAX_ASPECT_RATIO = 2.4;
 
-// Distances are in multiples of the smaller font size.
+// Distances are in multiples of the font size.
+const MAX_LINE_GAP = 1.2;
 const MAX_WORD_GAP = 0.9;
 const MAX_BASELINE_OFFSET = 0.6;
 const MAX_SIZE_RATIO_IN_LINE = 1.8;
 
 const DECORATION_PATTERN = /[®™©"“”*_~=#<>[\]{}\p{C}]/gu;
 
+// The reader knows thousands of Chinese characters, and reads many an ornament as one of them.
+const LONE_IDEOGRAPH_PATTERN = /(?<!\p{Script=Han})\p{Script=Han}(?!\p{Script=Han})/gu;
+
+// The "l" of "0,75 l" is often read as a digit, which then joins the ABV that follows it.
+const MISREAD_LITRE_PATTERN = /(?<![\d.,])(0[.,](?:33|5|7|75))[1I]/g;
+
 function normalizeText(text) {
   return text
     .slice(0, MAX_BOX_TEXT_LENGTH)
     .replace(DECORATION_PATTERN, ' ')
+    .replace(LONE_IDEOGRAPH_PATTERN, ' ')
+    .replace(MISREAD_LITRE_PATTERN, '$1 l ')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -33,6 +42,10 @@ function estimateFontSize({ text, left, right, height }) {
   const sizeByHeight = Math.min(height, characterWidth * MAX_ASPECT_RATIO);
   const sizeByWidth = Math.min(characterWidth, height / MIN_ASPECT_RATIO) * TYPICAL_ASPECT_RATIO;
   return Math.sqrt(sizeByHeight * sizeByWidth);
+}
+
+function compareVertically(first, second) {
+  return first.top + first.bottom - second.top - second.bottom;
 }
 
 /** Returns the larger font size of two lines over the smaller. */
@@ -53,6 +66,22 @@ function mergeLines(first, second) {
     top: Math.min(first.top, second.top),
     bottom: Math.max(first.bottom, second.bottom),
   };
+}
+
+/** Returns whether `lower` starts at most one line of text below `upper`, in the same column. */
+function isDirectlyAbove(upper, lower) {
+  const overlap = Math.min(upper.right, lower.right) - Math.max(upper.left, lower.left);
+  const narrowerWidth = Math.min(upper.right - upper.left, lower.right - lower.left);
+  const maxGap = MAX_LINE_GAP * Math.max(upper.fontSize, lower.fontSize);
+  return (
+    compareVertically(upper, lower) < 0 &&
+    overlap > narrowerWidth / 2 &&
+    lower.top - upper.bottom <= maxGap
+  );
+}
+
+function isAdjacent(first, second) {
+  return isDirectlyAbove(first, second) || isDirectlyAbove(second, first);
 }
 
 function isContinuation(line, box) {
@@ -81,7 +110,14 @@ function buildLines(page) {
     if (lineIndex === -1) lines.push(box);
     else lines[lineIndex] = mergeLines(lines[lineIndex], box);
   }
-  return lines.sort((first, second) => first.top + first.bottom - second.top - second.bottom);
+  return lines.sort(compareVertically);
 }
 
-module.exports = { buildLines, computeSizeRatio, mergeLines };
+module.exports = {
+  buildLines,
+  compareVertically,
+  computeSizeRatio,
+  isAdjacent,
+  isDirectlyAbove,
+  mergeLines,
+};

@@ -31,4 +31,4 @@ function rankByProminence(blocks, pageWidth) {
     .sort((first, second) => second.prominence - first.prominence);
 }
 
-module.exports = { rankByProminence };
+module.exports = { computeVisualWeight, rankByProminence };

@@ -21,11 +21,14 @@ const DESIGNATION_KINDS = [
   'qualifier',
   'roast',
 ];
+const NAMING_ROLES = ['title', 'designation'];
 
 const MIN_BORROWED_NAME_PROMINENCE = 0.7;
 const MAX_TITLE_WORD_COUNT = 5;
 const MIN_PROSE_WORD_COUNT = 3;
-const LIST_OR_ADDRESS_PATTERN = /\p{L} ?[,，;:•·|] ?\p{L}|\.com\b|@|\d{5}/iu;
+const LIST_OR_ADDRESS_PATTERN = /\p{L} ?[,，;:•·|] ?\p{L}|([/+]| - ).+\1|@|\d{5}/iu;
+const SERIAL_OR_COUNT_PATTERN =
+  /^(?:barrel|batch|bottle|cask|lote?)\W{0,3}\d|^\d+ ?(?:bottles|months|mois|mes[ei]s?|points|pts|sachets|servings)\b/i;
 const SENTENCE_START_PATTERN = /^(?:our|your|we|this|it's|made|enjoy|with|from|for|and|an?) /i;
 const SENTENCE_END_PATTERN = /^\p{Ll}.*[.,]$/u;
 const NUMBERED_NAME_PATTERN = /^(?:old )?(?:n[o°º]\.?|bin|cuv[eé]e) ?\d{1,3}$/i;
@@ -43,9 +46,11 @@ function isProse(block) {
   const contentWords = words.filter((word) => !isParticle(word));
   const lowercaseWordCount = contentWords.filter((word) => /^\p{Ll}{3}/u.test(word)).length;
   return (
+    block.isSmallPrint ||
     contentWords.length > MAX_TITLE_WORD_COUNT ||
     (words.length >= MIN_PROSE_WORD_COUNT && lowercaseWordCount > contentWords.length / 2) ||
     LIST_OR_ADDRESS_PATTERN.test(block.text) ||
+    SERIAL_OR_COUNT_PATTERN.test(block.text) ||
     SENTENCE_START_PATTERN.test(block.text) ||
     SENTENCE_END_PATTERN.test(block.text) ||
     isSlogan(block)
@@ -73,6 +78,7 @@ function selectRole(block) {
   const hasName = block.unknownWords.length > 0 || hasMarkedName(block);
   if (hasName && isHeadline(block)) return 'title';
   if (findSpanOfKind(block, LEGAL_KINDS)) return 'legal';
+  if (findSpanOfKind(block, ['description'])) return 'prose';
   if (hasName && isProse(block)) return 'prose';
   if (hasName || findSpanOfKind(block, ['producer'])) return 'title';
   if (NUMBERED_NAME_PATTERN.test(block.text)) return 'title';
@@ -105,4 +111,4 @@ function classifyLine(line, collection = null) {
   return { ...block, role: selectRole(block) };
 }
 
-module.exports = { DESIGNATION_KINDS, LEGAL_KINDS, PREFIX_KINDS, classifyLine };
+module.exports = { DESIGNATION_KINDS, LEGAL_KINDS, NAMING_ROLES, PREFIX_KINDS, classifyLine };

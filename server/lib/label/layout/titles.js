@@ -1,15 +1,17 @@
 // Selects the proper names on a label that are large and clear enough to use.
-const { isSameReading } = require('../vocabulary/misreadings');
+const { matchIngredients } = require('../../knowledge/terms');
+const { MAX_MISREAD_CONFIDENCE, isSameReading } = require('../vocabulary/misreadings');
 const { findSpanOfKind, listSpansOfKind } = require('../vocabulary/spans');
-const { isDistinctiveWord, splitWords } = require('../vocabulary/words');
+const { isDistinctiveWord, isParticle, splitWords } = require('../vocabulary/words');
 const { DESIGNATION_KINDS } = require('./roles');
 
 const MIN_TITLE_PROMINENCE = 0.22;
-const MIN_TITLE_CONFIDENCE = 0.75;
+const MIN_TITLE_CONFIDENCE = 0.82;
 
-// The reader turns crests and ornaments into a few letters, seldom with high confidence.
+// The reader turns a crest into a few letters, and Arabic or Thai into lower-case words, but seldom
+// with high confidence.
 const MAX_SHORT_KEY_LENGTH = 4;
-const MIN_SHORT_TITLE_CONFIDENCE = 0.8;
+const MIN_DOUBTFUL_TITLE_CONFIDENCE = 0.88;
 
 // Small print that the reader is unsure of comes out as one long run of letters.
 const UNSPACED_RUN_PATTERN = /[\p{L}\d]{14}/u;
@@ -25,11 +27,13 @@ function isRepetition(key, otherKey) {
 
 function getMinConfidence({ text, key }) {
   if (UNSPACED_RUN_PATTERN.test(text)) return MIN_UNSPACED_TITLE_CONFIDENCE;
-  return key.length <= MAX_SHORT_KEY_LENGTH ? MIN_SHORT_TITLE_CONFIDENCE : MIN_TITLE_CONFIDENCE;
+  const isDoubtful = key.length <= MAX_SHORT_KEY_LENGTH || text === text.toLowerCase();
+  return isDoubtful ? MIN_DOUBTFUL_TITLE_CONFIDENCE : MIN_TITLE_CONFIDENCE;
 }
 
 function isLegible(title) {
-  const minProminence = /^\p{Ll}/u.test(title.text)
+  const firstWord = splitWords(title.text).find((word) => !isParticle(word)) ?? '';
+  const minProminence = /^\p{Ll}/u.test(firstWord)
     ? MIN_LOWERCASE_TITLE_PROMINENCE
     : MIN_TITLE_PROMINENCE;
   return title.prominence >= minProminence && title.confidence >= getMinConfidence(title);
@@ -45,12 +49,32 @@ function isUnknownAppellation(title, blocks) {
   );
 }
 
+/** A coffee bag lists flavours in large type. A tea or a spirit is often named after them. */
+function isTastingNote({ text, prominence }, collection) {
+  const flavorCount = matchIngredients(text).length;
+  return collection === 'Coffee' && prominence < 1 && flavorCount >= splitWords(text).length / 2;
+}
+
+/** Returns `title` with the text of its most confident reading among `titles`. */
+function applyBestReading(title, titles) {
+  const [{ text, key, spans, unknownWords, confidence }] = titles
+    .filter((other) => other.key.length === title.key.length && isSameReading(title.key, other.key))
+    .sort((first, second) => second.confidence - first.confidence);
+  const isClearer = title.confidence <= MAX_MISREAD_CONFIDENCE && key !== title.key;
+  return isClearer ? { ...title, text, key, spans, unknownWords, confidence } : title;
+}
+
+/** Corrects each misread title in `blocks` that is printed again, as on a neck label or a box. */
+function reconcileTitles(blocks) {
+  const titles = blocks.filter((block) => block.role === 'title');
+  return blocks.map((block) => (titles.includes(block) ? applyBestReading(block, titles) : block));
+}
+
 /** Returns the distinct, legible titles among `blocks`, in the same order. */
-function selectTitles(blocks) {
+function selectTitles(blocks, collection) {
   return blocks
-    .filter(
-      (block) => block.role === 'title' && isLegible(block) && !isUnknownAppellation(block, blocks),
-    )
+    .filter((block) => block.role === 'title' && isLegible(block))
+    .filter((title) => !isUnknownAppellation(title, blocks) && !isTastingNote(title, collection))
     .filter(
       (title, index, titles) =>
         !titles.slice(0, index).some((earlier) => isRepetition(title.key, earlier.key)),
@@ -68,4 +92,4 @@ function removeDesignation({ text, spans }) {
   return text.slice(0, end);
 }
 
-module.exports = { isRepetition, removeDesignation, selectTitles };
+module.exports = { isRepetition, reconcileTitles, removeDesignation, selectTitles };

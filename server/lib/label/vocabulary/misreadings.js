@@ -12,6 +12,9 @@ const MAX_ERROR_RATE = 0.25;
 const MAX_STYLE_ERROR_RATE = 0.3;
 const MAX_PHRASE_ERROR_RATE = 0.35;
 
+// The reader mostly substitutes letters. Text that lacks a larger share of them is another word.
+const MAX_MISSING_LETTER_RATE = 0.18;
+
 // Shorter keys are too often near a known spelling by chance.
 const MIN_KEY_LENGTH = 5;
 const MIN_MARKER_KEY_LENGTH = 7;
@@ -44,13 +47,16 @@ const TERM_SPELLINGS = TERM_ENTRIES.flatMap((entry) =>
   getSpellings(entry).map((text) => ({
     text,
     key: buildNameKey(text),
+    kind: entry.kind,
     collection: entry.collection,
     maxErrorRate: entry.kind === 'style' ? MAX_STYLE_ERROR_RATE : MAX_ERROR_RATE,
   })),
 );
+
+// Brands are so many that an unknown name is often near one, so they wait for the collection.
 const LONG_TERM_SPELLINGS = filterByKeyLength(
   [
-    ...TERM_SPELLINGS,
+    ...TERM_SPELLINGS.filter(({ kind }) => kind !== 'producer'),
     ...listPhraseSpellings([...markerGroups, ...qualifierGroups], MAX_ERROR_RATE),
   ],
   MIN_ANY_COLLECTION_KEY_LENGTH,
@@ -72,6 +78,7 @@ function findNearestSpelling(key, confidence, spellings) {
   if (key.length < MIN_KEY_LENGTH) return undefined;
   const [nearest] = spellings
     .filter((spelling) => confidence <= MAX_MISREAD_CONFIDENCE || spelling.key.slice(1) === key)
+    .filter((spelling) => key.length >= (1 - MAX_MISSING_LETTER_RATE) * spelling.key.length)
     .filter((spelling) => isWithinErrorRate(key, spelling.key, spelling.maxErrorRate))
     .sort((first, second) => distance(key, first.key) - distance(key, second.key));
   return nearest;
@@ -110,4 +117,4 @@ function correctBlock({ text, key, confidence, spans, unknownWords }, collection
   return findNearestSpelling(key, confidence, spellings)?.text ?? text;
 }
 
-module.exports = { correctBlock, correctLine, isSameReading };
+module.exports = { MAX_MISREAD_CONFIDENCE, correctBlock, correctLine, isSameReading };

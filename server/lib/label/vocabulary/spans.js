@@ -3,6 +3,7 @@ const { findTerms } = require('../../knowledge');
 const { createMatcher } = require('../../knowledge/matcher');
 const { matchShortNames } = require('../../knowledge/terms');
 const { ambiguousPhrases } = require('../data/words.json');
+const { isFiller } = require('./words');
 
 const PHRASE_GROUPS = [
   ...require('../data/boilerplate.json'),
@@ -56,6 +57,11 @@ function isInsideWord(text, span) {
   );
 }
 
+/** "Special" is a word of its own, and not a misreading of "Especial". */
+function isCommonWord(text, { start, end, isExact }) {
+  return !isExact && isFiller(text.slice(start, end));
+}
+
 /**
  * Returns `[{ kind, name, collection, origin, start, end, isExact, isAmbiguous }]` in text order.
  * Where two overlap, the longer is kept. With a `collection`, its short names match too.
@@ -67,7 +73,7 @@ function findSpans(text, collection = null) {
     ...matchShortNames(text, collection).map(createSpan),
     ...matchPlaces(text).map(createSpan),
   ]
-    .filter((span) => !isInsideWord(text, span))
+    .filter((span) => !isInsideWord(text, span) && !isCommonWord(text, span))
     .sort(
       (first, second) =>
         getSpanLength(second) - getSpanLength(first) || second.isExact - first.isExact,

@@ -5,9 +5,7 @@ const words = require('../data/words.json');
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu;
 const LETTER_RUN_PATTERN = /\p{L}{3}/u;
 const PARTICLES = new Set([...words.articles, ...words.connectors]);
-
-// A word on an arc or at the edge of a bottle loses letters. This many still identify it.
-const MIN_CROPPED_WORD_LENGTH = 8;
+const FILLER_WORDS = new Set(words.fillerWords);
 
 function splitWords(text) {
   return text.match(WORD_PATTERN) ?? [];
@@ -19,10 +17,11 @@ function isParticle(word) {
 }
 
 function isFiller(word) {
-  const key = buildNameKey(word);
-  return words.fillerWords.some((fillerWord) =>
-    key.length >= MIN_CROPPED_WORD_LENGTH ? fillerWord.includes(key) : fillerWord === key,
-  );
+  return FILLER_WORDS.has(buildNameKey(word));
+}
+
+function isMostlyUppercase(text) {
+  return text.replace(/\P{Lu}/gu, '').length > text.replace(/\P{Ll}/gu, '').length;
 }
 
 function isDistinctiveWord(word) {
@@ -34,4 +33,11 @@ function hasListedWord(text, listName) {
   return splitWords(text).some((word) => words[listName].includes(buildNameKey(word)));
 }
 
-module.exports = { hasListedWord, isDistinctiveWord, isParticle, splitWords };
+module.exports = {
+  hasListedWord,
+  isDistinctiveWord,
+  isFiller,
+  isMostlyUppercase,
+  isParticle,
+  splitWords,
+};

@@ -6,6 +6,7 @@ const collectionRecords = require('./data/collections.json');
 const countryRecords = require('./data/countries.json');
 const descriptorRecords = require('./data/descriptors.json');
 const ingredientRecords = require('./data/ingredients.json');
+const relatedStyleGroups = require('./data/relatedStyles.json');
 
 const ENTRY_DEFAULTS = {
   collection: null,
@@ -16,7 +17,13 @@ const ENTRY_DEFAULTS = {
   aliases: [],
   shortNames: [],
 };
-const STYLE_DEFAULTS = { parents: [], ingredients: [], isClassic: false, isSoftDrink: false };
+const STYLE_DEFAULTS = {
+  parents: [],
+  ingredients: [],
+  alsoListedUnder: [],
+  isClassic: false,
+  isSoftDrink: false,
+};
 
 /** Returns the records of every file in a data directory. A record inherits its group's fields. */
 function loadGroupedRecords(directoryName) {
@@ -45,6 +52,13 @@ function getStyle(name) {
 /** Returns `name` and every broader style: Gueuze, Lambic, Sour Beer. */
 function getStyleLineage(name) {
   return [name, ...getStyle(name).parents.flatMap(getStyleLineage)];
+}
+
+/** Returns the styles that taste like the style `name` although their family differs. */
+function listRelatedStyles(name) {
+  return relatedStyleGroups
+    .filter((group) => group.includes(name))
+    .flatMap((group) => group.filter((member) => member !== name));
 }
 
 function getImpliedCollection(record) {
@@ -88,6 +102,7 @@ module.exports = {
   getStyle,
   getStyleLineage,
   ingredients,
+  listRelatedStyles,
   producers,
   regions,
   styles,

@@ -1,9 +1,11 @@
 // Matches terms in each text field of a drink and keeps those that describe the drink itself.
+const { getStyle } = require('./catalog');
 const { matchShortNames } = require('./terms');
 const { splitTokens } = require('./tokens');
 
 // In order of authority.
-const TEXT_FIELDS = ['style', 'producer', 'name', 'description', 'heading'];
+const TITLE_FIELDS = ['style', 'producer', 'name'];
+const TEXT_FIELDS = [...TITLE_FIELDS, 'description', 'heading'];
 const WORD_PATTERN = /\p{L}{3}/u;
 
 // Matches within a field are compared pairwise, so the length of a field bounds the cost.
@@ -36,10 +38,14 @@ function matchRemainingText(drink, matches, findMatches) {
   );
 }
 
-function hasUnknownWords(drink, field, matches) {
-  return splitTokens(getFieldText(drink, field)).some(
-    (token) => WORD_PATTERN.test(token.key) && !isCovered(field, token, matches),
+function listUncoveredTokens(drink, field, matches) {
+  return splitTokens(getFieldText(drink, field)).filter(
+    (token) => !isCovered(field, token, matches),
   );
+}
+
+function hasUnknownWords(drink, field, matches) {
+  return listUncoveredTokens(drink, field, matches).some((token) => WORD_PATTERN.test(token.key));
 }
 
 /** Returns whether `match` names a kind of drink, such as "stout" or "beer". */
@@ -76,8 +82,25 @@ function selectMatches(drink, termMatches, collection) {
   const shortNameMatches = matchRemainingText(drink, termMatches.filter(isInCollection), (text) =>
     matchShortNames(text, collection).map((match) => ({ ...match, isAmbiguous: true })),
   );
-  const matches = removeEverydayUses(drink, [...termMatches, ...shortNameMatches]);
-  return removeMixedHeading(matches).filter(isInCollection);
+  const matches = removeMixedHeading(
+    removeEverydayUses(drink, [...termMatches, ...shortNameMatches]),
+  );
+  const ownMatches = matches.filter(isInCollection);
+  if (ownMatches.some(({ entry }) => entry.style)) return ownMatches;
+
+  // A cider that is listed or logged under Beer is still a cider.
+  const foreignMatches = matches.filter(
+    ({ entry, field }) =>
+      TITLE_FIELDS.includes(field) && getStyle(entry.style)?.alsoListedUnder.includes(collection),
+  );
+  return [...ownMatches, ...foreignMatches];
 }
 
-module.exports = { isDrinkNoun, matchFields, matchRemainingText, selectMatches };
+module.exports = {
+  hasUnknownWords,
+  isDrinkNoun,
+  listUncoveredTokens,
+  matchFields,
+  matchRemainingText,
+  selectMatches,
+};

@@ -36,14 +36,18 @@ function selectStyle(matches, producer) {
     matches.filter((match) => match.field !== 'description'),
     'style',
   );
+  const regions = listEntries(matches, 'region');
   const sources = [
     ...titleStyles.filter((style) => style.overridesGrape),
     ...printedStyles,
-    ...listEntries(matches, 'region'),
+    ...regions,
     producer,
   ];
   const styleNames = sources.map((entry) => entry?.style);
-  return getStyle(selectNarrowest(styleNames, getStyleLineage));
+
+  // These only narrow a printed colour: white Burgundy is Chardonnay.
+  const grapes = printedStyles.length > 0 ? regions.flatMap((region) => region.grapes ?? []) : [];
+  return getStyle(selectNarrowest([...styleNames, ...grapes], getStyleLineage));
 }
 
 /** An adjective such as "American" often names a style, so it comes last, and never for a beer. */

@@ -1,5 +1,5 @@
 // Decides a drink's collection by a weighted vote of the terms in its fields.
-const { getStyle } = require('./catalog');
+const { getStyle, getStyleLineage } = require('./catalog');
 const { isDrinkNoun } = require('./fieldMatches');
 const { matchIngredients } = require('./terms');
 
@@ -54,6 +54,14 @@ function isSpiritWithMixer(matches) {
   return spiritIndex >= 0 && mixerIndex > spiritIndex;
 }
 
+/** Returns whether the name puts a tea before "latte", as "Matcha Vanilla Latte" does. */
+function isTeaLatte(matches) {
+  const nouns = matches.filter((match) => match.field === 'name' && isDrinkNoun(match));
+  const headStyle = nouns.at(-1)?.entry.style;
+  const isLatte = Boolean(headStyle) && getStyleLineage(headStyle).includes('Latte');
+  return isLatte && nouns.some(({ entry }) => entry.collection === 'Tea');
+}
+
 /** Returns the built-in collection that `allMatches` point to, or null. */
 function inferCollection(allMatches, description) {
   const matches = allMatches.filter(({ entry }) => entry.collection);
@@ -64,6 +72,7 @@ function inferCollection(allMatches, description) {
     .map(({ entry }) => entry.collection);
 
   if (isSpiritWithMixer(matches)) return 'Cocktails';
+  if (isTeaLatte(matches)) return 'Tea';
   if (headingCollections.includes(winner)) return winner;
   if (headingCollections.includes('Cocktails') && COCKTAIL_BASE_COLLECTIONS.includes(winner)) {
     return 'Cocktails';

@@ -1,10 +1,16 @@
 // Ranks a menu for one user and gives a reason for every item; see docs/ranking.md.
-const { findLoggedDrink, findNewCollection, findNewStyle } = require('./history');
+const {
+  addLoggedProducer,
+  findLoggedDrink,
+  findNewCollection,
+  findNewStyle,
+} = require('./history');
 const { orderCandidates } = require('./order');
 const { buildProfile } = require('./profile');
-const { explainCandidate } = require('./reasons');
+const { explainCandidate, explainLeadingCandidate } = require('./reasons');
 
-function buildCandidate(item, history, mode) {
+function buildCandidate(source, history, mode) {
+  const item = addLoggedProducer(buildProfile(source), history);
   const candidate = {
     item,
     loggedDrink: findLoggedDrink(item, history),
@@ -14,7 +20,7 @@ function buildCandidate(item, history, mode) {
   return { ...candidate, reason: explainCandidate(candidate, history, mode) };
 }
 
-function formatPick({ item, reason }) {
+function formatPick(item, reason) {
   const {
     name,
     collection,
@@ -30,8 +36,12 @@ function formatPick({ item, reason }) {
 /** Returns every one of `items` as a pick, best first. `mode` is 'solid' or 'new'. */
 function rankMenu({ items, context, mode }) {
   const history = context.map(buildProfile);
-  const candidates = items.map((item) => buildCandidate(buildProfile(item), history, mode));
-  return orderCandidates(candidates, history, mode).map(formatPick);
+  const candidates = items.map((item) => buildCandidate(item, history, mode));
+  return orderCandidates(candidates, history, mode).map((candidate, index) => {
+    const reason =
+      index === 0 ? explainLeadingCandidate(candidate, history, mode) : candidate.reason;
+    return formatPick(candidate.item, reason);
+  });
 }
 
 module.exports = { rankMenu };

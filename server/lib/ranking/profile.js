@@ -2,7 +2,8 @@
 const { COLLECTION_NAMES } = require('@aftersip/common/collections');
 const { buildNameKey } = require('@aftersip/common/text');
 
-const { describeDrink, removeAgeUnit } = require('../knowledge');
+const { describeDrink } = require('../knowledge');
+const { buildDrinkNameKey } = require('./names');
 
 // Other holds any kind of drink and many users file whisky under Spirits, so these two are only a
 // hint, as the name of a custom collection is.
@@ -19,14 +20,13 @@ function describeInCollection(drink) {
 /** Returns the attributes of `describeDrink` with the `source` drink, its rating and its keys. */
 function buildProfile(source) {
   const attributes = describeInCollection(source);
-  const nameKey = buildNameKey(removeAgeUnit(source.name));
-  const producerKey = buildNameKey(attributes.producer ?? source.producer ?? '');
+  const nameKey = buildDrinkNameKey(source.name);
+  const producerKey = buildNameKey(attributes.producer ?? '');
   const styleKey = buildNameKey(source.style ?? attributes.styles[0] ?? '');
   return {
     ...attributes,
     source,
     collection: attributes.collection ?? source.collection,
-    producer: attributes.producer ?? source.producer,
     rating: source.averageRating ?? null,
     nameKey,
     producerKey,

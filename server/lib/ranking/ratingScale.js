@@ -4,6 +4,12 @@ const { MIN_SOLID_RATING } = require('@aftersip/common/picks');
 const NEUTRAL_RATING = 6.5;
 const MIN_LIKED_RATING = 7;
 
+// A rating this far from NEUTRAL_RATING is a full like or dislike.
+const FULL_LIKING_DISTANCE = 2;
+
+// Choosing a drink and logging it is weak evidence of liking it.
+const UNRATED_LIKING = 0.4;
+
 // The mean and the variance start from these pseudo-observations, so that a single 9 is above the
 // user's mean and a single 3 is below it.
 const NEUTRAL_RATING_COUNT = 2;
@@ -35,4 +41,10 @@ function isRatedLow(profile) {
   return isRated(profile) && profile.rating < MIN_SOLID_RATING;
 }
 
-module.exports = { createStandardizer, isLiked, isRated, isRatedLow };
+/** Returns a value from -1 for a disliked drink to 1 for a liked one. */
+function measureLiking(profile) {
+  if (!isRated(profile)) return UNRATED_LIKING;
+  return Math.min(Math.max((profile.rating - NEUTRAL_RATING) / FULL_LIKING_DISTANCE, -1), 1);
+}
+
+module.exports = { createStandardizer, isLiked, isRated, isRatedLow, measureLiking };

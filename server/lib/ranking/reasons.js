@@ -1,10 +1,13 @@
 // Chooses the most specific statement about a menu item that is true of the user's history.
-const { isLiked, isRated } = require('./ratingScale');
+const { isGenericNameOf } = require('./names');
+const { isLiked, isRated, isRatedLow } = require('./ratingScale');
 const {
-  STRONG_RELATIONS,
-  WEAK_RELATIONS,
+  CLOSE_RELATIONS,
+  DISTANT_RELATIONS,
+  MODERATE_RELATIONS,
   listSharedTraits,
-  relateByFamily,
+  relateByRelatedStyle,
+  relateBySmoke,
 } = require('./relations');
 
 /** Of the drinks that a relation holds for, cites the most alike, then the best rated. */
@@ -27,7 +30,9 @@ function findComparison(item, drinks, relations) {
     const relatedDrinks = drinks.filter((drink) => relate(item, drink));
     if (relatedDrinks.length === 0) continue;
     const drink = selectCitedDrink(item, relatedDrinks);
-    return citeDrink(relate(item, drink), drink);
+    // Avoids the tautology "Malbec, like Malbec".
+    const isSameName = CLOSE_RELATIONS.includes(relate) && isGenericNameOf(drink, item);
+    return citeDrink(isSameName ? { code: 'rated_before' } : relate(item, drink), drink);
   }
   return null;
 }
@@ -41,22 +46,26 @@ function explainSolidChoice({ item }, history) {
   const likedDrinks = history.filter(isLiked);
   const ratedDrinks = history.filter(isRated);
   const comparison =
-    findComparison(item, likedDrinks, STRONG_RELATIONS) ??
-    findComparison(item, ratedDrinks, STRONG_RELATIONS) ??
-    findComparison(item, likedDrinks, WEAK_RELATIONS);
+    findComparison(item, likedDrinks, CLOSE_RELATIONS) ??
+    findComparison(item, ratedDrinks, CLOSE_RELATIONS) ??
+    findComparison(item, likedDrinks, MODERATE_RELATIONS) ??
+    findComparison(item, ratedDrinks, MODERATE_RELATIONS) ??
+    findComparison(item, likedDrinks, DISTANT_RELATIONS);
   return comparison ?? explainWithoutHistory(item);
 }
 
 function explainNewChoice({ item, newStyle, newCollection }, history) {
   if (history.length === 0) return explainWithoutHistory(item);
-  if (newCollection) return { code: 'new_collection', collection: newCollection };
   const likedDrinks = history.filter(isLiked);
-  if (!newStyle)
-    return findComparison(item, likedDrinks, STRONG_RELATIONS) ?? { code: 'not_logged' };
-  const comparison = findComparison(item, likedDrinks, [relateByFamily]);
-  return comparison
-    ? { ...comparison, code: 'new_related_style' }
-    : { code: 'new_style', style: newStyle };
+  const relative = findComparison(item, likedDrinks, [relateByRelatedStyle, relateBySmoke]);
+  if (newStyle && relative) {
+    const { drink, rating } = relative;
+    return { code: 'new_related_style', style: newStyle, drink, rating };
+  }
+  if (newCollection) return { code: 'new_collection', collection: newCollection };
+  if (newStyle) return { code: 'new_style', style: newStyle };
+  const comparison = findComparison(item, likedDrinks, [...CLOSE_RELATIONS, ...MODERATE_RELATIONS]);
+  return comparison ?? { code: 'not_logged' };
 }
 
 /** Returns `{ code, ...values }` as common/reasons.js defines them. */
@@ -69,4 +78,11 @@ function explainCandidate(candidate, history, mode) {
     : explainSolidChoice(candidate, history);
 }
 
-module.exports = { explainCandidate };
+/** The leading pick is a recommendation, so it is never compared to a drink rated low. */
+function explainLeadingCandidate(candidate, history, mode) {
+  if (mode === 'new') return candidate.reason;
+  const citableDrinks = history.filter((drink) => !isRatedLow(drink));
+  return explainCandidate(candidate, citableDrinks, mode);
+}
+
+module.exports = { explainCandidate, explainLeadingCandidate };

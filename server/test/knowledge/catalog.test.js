@@ -7,6 +7,7 @@ const { FLAVOR_TRAITS } = require('@aftersip/common/reasons');
 
 const catalog = require('../../lib/knowledge/catalog');
 const ambiguousSpellings = require('../../lib/knowledge/data/ambiguousSpellings.json');
+const relatedStyleGroups = require('../../lib/knowledge/data/relatedStyles.json');
 const { TERM_ENTRIES, getSpellings, matchTerms } = require('../../lib/knowledge/terms');
 const { joinTokenKeys, splitTokens } = require('../../lib/knowledge/tokens');
 
@@ -63,6 +64,14 @@ test('every style, region and producer has a built-in collection', () => {
 test('every implied style and parent style exists', () => {
   const references = [...listValues(TERM_ENTRIES, 'style'), ...listValues(TERM_ENTRIES, 'parents')];
   assertAllKnown(references, listValues(catalog.styles, 'name'));
+});
+
+test('every grape of a region exists', () => {
+  assertAllKnown(listValues(catalog.regions, 'grapes'), listValues(catalog.styles, 'name'));
+});
+
+test('every related style exists', () => {
+  assertAllKnown(relatedStyleGroups.flat(), listValues(catalog.styles, 'name'));
 });
 
 test('a style has the collection of its ancestors', () => {

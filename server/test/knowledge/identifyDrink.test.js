@@ -22,6 +22,13 @@ test('an unknown name gives no field', () => {
   });
 });
 
+test('a stated producer beats a brand in the name', () => {
+  assert.equal(
+    describeDrink({ name: 'Mikkeller Collab', producer: 'Quayside' }).producer,
+    'Quayside',
+  );
+});
+
 const CASES_BY_FIELD = {
   collection: [
     ['follows the last noun', { name: 'Espresso Porter' }, 'Beer'],
@@ -30,6 +37,7 @@ const CASES_BY_FIELD = {
     ['follows a recipe', { name: 'Nightjar', description: 'gin, lemon, honey' }, 'Cocktails'],
     ['ignores tasting notes', { name: 'Oban', description: 'whisky, orange, honey' }, 'Whisky'],
     ['follows a mixer', { name: 'Vodka Red Bull' }, 'Cocktails'],
+    ['is Tea for a tea latte', { name: 'Matcha Vanilla Latte' }, 'Tea'],
     ['is kept when built in', { name: 'Manhattan', collection: 'Beer' }, 'Beer'],
     ['is inferred when custom', { name: 'Barolo', collection: 'Holiday' }, 'Wine'],
   ],
@@ -37,6 +45,9 @@ const CASES_BY_FIELD = {
     ['is implied by an appellation', { name: 'Chablis' }, 'Chardonnay'],
     ['is narrowed by an appellation', { name: 'Rioja Tinto' }, 'Tempranillo'],
     ['follows the colour over the appellation', { name: 'Rioja Blanco' }, 'White Wine'],
+    ['is the grape of an appellation in that colour', { name: 'Bourgogne Blanc' }, 'Chardonnay'],
+    ['is unknown for such an appellation without a colour', { name: 'Bourgogne' }, null],
+    ['is cider for a cider under Beer', { name: 'Strongbow', collection: 'Beer' }, 'Cider'],
     ['is rosé whatever the grape', { name: 'Pinot Noir Rosé' }, 'Rosé'],
     [
       'is narrowed by the description',

@@ -38,8 +38,9 @@ const isRelated = (reason, item, cited) =>
   item.styles[0] === reason.style && item.family === cited.family;
 const requireOfBoth = (check) => (reason, item, cited) =>
   check(reason, item) && check(reason, cited);
-const hasNoRatedRelative = (_reason, item, _cited, logged) =>
-  !logged.some((drink) => drink.family === item.family && drink.averageRating !== null);
+const hasNoLikedRelative = (_reason, item, _cited, logged) =>
+  !logged.some((drink) => drink.family === item.family && drink.averageRating >= 7);
+const areBothSmoky = requireOfBoth((_reason, drink) => drink.traits.includes('smoky'));
 
 const TRUTH_CONDITIONS = {
   rated_before: (_reason, item, cited) => item.name === cited.name,
@@ -51,14 +52,15 @@ const TRUTH_CONDITIONS = {
   shared_trait: requireOfBoth(({ trait }, drink) => drink.traits.includes(trait)),
   related_style: isRelated,
   new_related_style: (reason, item, cited, logged) =>
-    isRelated(reason, item, cited) && TRUTH_CONDITIONS.new_style(reason, item, cited, logged),
+    (isRelated(reason, item, cited) || areBothSmoky(reason, item, cited)) &&
+    TRUTH_CONDITIONS.new_style(reason, item, cited, logged),
   new_style: ({ style }, item, _cited, logged) =>
     item.styles.includes(style) && !logged.some((drink) => drink.styles.includes(style)),
   new_collection: ({ collection }, item, _cited, logged) =>
     item.collection === collection && !logged.some((drink) => drink.collection === collection),
   not_logged: (_reason, item, _cited, logged) => !logged.some((drink) => drink.name === item.name),
-  classic: hasNoRatedRelative,
-  no_history: hasNoRatedRelative,
+  classic: hasNoLikedRelative,
+  no_history: hasNoLikedRelative,
 };
 
 const drinkArbitrary = fc
@@ -103,6 +105,13 @@ test('every reason is true of the context', () => {
       const isTrue = TRUTH_CONDITIONS[reason.code](reason, FACTS.get(name), cited, logged);
       assert.ok(isTrue, `False reason for ${name}: ${JSON.stringify(reason)}`);
     }
+  });
+});
+
+test('the choice is never compared to another drink that was rated low', () => {
+  assertForAllRequests((_request, [{ name, reason }]) => {
+    const citesLowRating = reason.drink !== name && reason.rating < 6;
+    assert.equal(citesLowRating, false);
   });
 });
 

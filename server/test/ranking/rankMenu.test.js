@@ -47,6 +47,39 @@ describe('solid choice', () => {
     assert.deepEqual([choice.name, choice.reason.trait], ['Mezcal', 'smoky']);
   });
 
+  test('a liking for smoky whisky puts mezcal before an unpeated malt', () => {
+    assert.equal(getChoice(['Glenfiddich 12', 'Mezcal'], [['Laphroaig 10', 9]]).name, 'Mezcal');
+  });
+
+  test('a grape can be close to one of another family', () => {
+    assert.equal(getChoice(['Barolo'], [['Slope Pinot Noir', 9]]).reason.code, 'related_style');
+  });
+
+  test('in a short history a liked style beats a prestigious one', () => {
+    const ratings = [
+      [{ name: 'Wedding bottle', collection: 'Wine' }, 9],
+      ['Slope Sauvignon Blanc', 8],
+    ];
+    assert.equal(getChoice(['Champagne', 'Barolo', 'Sancerre'], ratings).name, 'Sancerre');
+  });
+
+  test('without ratings a logged style leads', () => {
+    assert.equal(getChoice(['Merlot', 'Stout', 'Peroni'], [['Heineken', null]]).name, 'Peroni');
+  });
+
+  test('a common trait is no reason across collections', () => {
+    assert.equal(getChoice(['Prosecco'], [['Heineken', 9]]).reason.code, 'classic');
+  });
+
+  test('a drink logged by its style alone is not compared to that style', () => {
+    const choice = getChoice(['Catena Malbec'], [['Malbec', 9]]);
+    assert.deepEqual(choice.reason, { code: 'rated_before', drink: 'Malbec', rating: 9 });
+  });
+
+  test('a coffee is explained by its country', () => {
+    assert.equal(getChoice(['V60 Ethiopia'], [['Yirgacheffe', 9]]).reason.origin, 'Ethiopia');
+  });
+
   test('a single malt is explained by its region', () => {
     const choice = getChoice(['Glenlivet 18', 'Ardbeg 10'], [['Laphroaig 10', 9]]);
     assert.equal(choice.reason.origin, 'Islay, Scotland');
@@ -64,6 +97,11 @@ describe('solid choice', () => {
     const buildBeer = (name, producer) => ({ name, producer, collection: 'Beer' });
     const menu = [buildBeer('Mast', 'Hilltop'), buildBeer('Keel', 'Quayside')];
     assert.equal(getChoice(menu, [[buildBeer('Hull', 'Quayside'), 9]]).reason.producer, 'Quayside');
+  });
+
+  test('a logged producer is recognised at the start of a name', () => {
+    const ratings = [[{ name: 'Hull', producer: 'Quayside', collection: 'Beer' }, 9]];
+    assert.equal(getChoice(['Hilltop IPA', 'Quayside IPA'], ratings).reason.producer, 'Quayside');
   });
 
   test('a drink in a custom collection counts', () => {
@@ -117,12 +155,16 @@ describe('something new', () => {
   });
 
   test('a different style beats a variant of a logged one', () => {
-    assert.equal(getChoice(['Session IPA', 'Gose'], [['Hill IPA', 9]], 'new').name, 'Gose');
+    assert.equal(getChoice(['Session IPA', 'Gose'], [['Double IPA', 9]], 'new').name, 'Gose');
   });
 
   test('a logged drink comes after every other', () => {
     const picks = rankDrinks(['Coal Stout', 'Cola', 'Night Stout'], [['Coal Stout', 10]], 'new');
     assert.deepEqual(getNames(picks), ['Night Stout', 'Cola', 'Coal Stout']);
+  });
+
+  test('a style is not new when its synonym is logged', () => {
+    assert.equal(getChoice(['Shiraz'], [['Syrah', null]], 'new').reason.code, 'not_logged');
   });
 
   test('a style is not new when a narrower one is logged', () => {
@@ -147,6 +189,14 @@ for (const mode of ['solid', 'new']) {
 
     test('a soft drink leads for a user who logs nothing else', () => {
       assert.equal(getChoice(['Pier Lager', 'Root Beer'], [['Pepsi', 9]], mode).name, 'Root Beer');
+    });
+
+    test('alcohol does not lead for a user who logs only alcohol-free versions', () => {
+      const ratings = [
+        ['Virgin Colada', 9],
+        ['Heineken 0.0', 8],
+      ];
+      assert.equal(getChoice(['Piña Colada', 'Lemonade'], ratings, mode).name, 'Lemonade');
     });
 
     test('a line that may not be a drink comes after a certain one', () => {
@@ -177,6 +227,12 @@ describe('recognising a logged drink', () => {
       [keel, { ...keel, producer: 'Hilltop' }],
       false,
     ],
+    ['ignores the serving', 'Guinness Draught', ['Pint of Guinness'], true],
+    ['accepts a mistyped brand', 'Guinness', ['guiness'], true],
+    ['accepts a brand for its usual style', 'Jever Pils', ['Jever'], true],
+    ['accepts a name without its known producer', 'BrewDog Punk IPA', ['punk ipa'], true],
+    ['rejects another style of a brand', 'Jever Radler', ['Jever Pils'], false],
+    ['rejects another alias of a style', 'Vanilla Latte', ['Caramel Latte'], false],
     ['rejects another age', 'Oban 18', ['Oban 14'], false],
   ]) {
     test(description, () => {

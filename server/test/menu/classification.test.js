@@ -17,7 +17,14 @@ describe('headings give an unknown name its collection', () => {
       'Bollicine',
       'Red',
     ],
-    Beer: ['On Tap', 'Flaschenbiere', 'Birre alla spina', 'Cervejas', 'Bieren van de tap'],
+    Beer: [
+      'On Tap',
+      'Draught',
+      'Flaschenbiere',
+      'Birre alla spina',
+      'Cervejas',
+      'Bieren van de tap',
+    ],
     Cocktails: ['SIGNATURECOCKTAILS', 'C O C K T A I L S', 'Cocktaiis', 'Cócteles de autor'],
     Whisky: ['Single Malts', 'Islay:'],
     Spirits: ['Spiritueux', 'Licores'],
@@ -82,6 +89,7 @@ describe('lines that are dropped from a drinks section', () => {
     'Mussels in White Wine 14',
     'Penne alla Vodka 13',
     'Käsekuchen 4',
+    'Afternoon Tea 22',
     'Extra shot 0.50',
     'Oat milk +0.40',
     'Please tell us about any allergies',
@@ -115,6 +123,11 @@ describe('texts that are refused', () => {
       'Beer Can Chicken 16\nCoq au vin 18\nChampagne risotto 17',
     'unknown dishes that are cooked in a drink': 'Brasato al Barolo 19\nPeras al vino 6',
     'weights in ounces': 'New York Strip 12oz 32\nThe Tomahawk 32oz 90',
+    'ice cream flavours without a heading':
+      'Vanilla 3\nSalted Caramel 3\nCoffee 3\nRum Raisin 3\nMatcha 4\nPistachio 4',
+    'steaks without a heading':
+      'Ribeye 38\nBourbon Flat Iron 28\nSirloin 32\nSurf & Turf 59\nT-Bone 44',
+    'desserts without a heading': 'Tiramisu 8\nEspresso Mousse 7\nSherry Trifle 7',
     'a priced list of other things': 'Haircut 25\nBeard trim 12\nShave 18',
     'prose with ambiguous words': 'We went to the port and had a long walk.\nIt was bitter cold.',
     'a heading alone': 'Cocktails',
@@ -133,4 +146,39 @@ test('a known drink has a higher confidence than an unknown name beside it', () 
     parseMenuText('Cocktails\nNegroni 9\nQuiet Harbour 9'),
   );
   assert.ok(confidences.Negroni > confidences['Quiet Harbour']);
+});
+
+test('a few drinks among dishes without a heading are found', () => {
+  const dishes = ['Ribeye 38', 'Sirloin 32', 'Burger 14', 'Fries 5', 'Brownie 6'];
+  assert.deepEqual(parseCollections(...dishes, 'Espresso 3', 'Cappuccino 4'), {
+    Espresso: 'Coffee',
+    Cappuccino: 'Coffee',
+  });
+});
+
+test('flavours under a heading of drinks are drinks', () => {
+  assert.deepEqual(parseCollections('Milkshakes', 'Vanilla 5', 'Banana 5', 'Strawberry 5'), {
+    Vanilla: 'Other',
+    Banana: 'Other',
+    Strawberry: 'Other',
+  });
+});
+
+test('a cocktail with a recipe may be named after a dish', () => {
+  assert.deepEqual(parseCollections('Cocktails', 'Duck Soup 14', 'bourbon, apricot, lemon'), {
+    'Duck Soup': 'Cocktails',
+  });
+});
+
+test('the only line in capitals is a heading, although it names a drink', () => {
+  const collections = parseCollections(
+    'ESPRESSO',
+    'Cortado',
+    '£3',
+    'Flat White',
+    '£4',
+    'Mocha',
+    '£4',
+  );
+  assert.deepEqual(Object.keys(collections), ['Cortado', 'Flat White', 'Mocha']);
 });

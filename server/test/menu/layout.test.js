@@ -3,10 +3,7 @@ const assert = require('node:assert/strict');
 const { test } = require('node:test');
 
 const { parseMenuPage } = require('../../lib/menu');
-const { buildPage, createRotation, mapNamesTo } = require('../support/menuPages');
-
-const parseField = (field, drawing, transformPoint) =>
-  mapNamesTo(field, parseMenuPage(buildPage(drawing, transformPoint)));
+const { buildPage, createRotation, parseField } = require('../support/menuPages');
 
 const TWO_COLUMNS = `
   BEERS                          WINES
@@ -154,27 +151,43 @@ test('a name that wraps onto a second line is one drink', () => {
   });
 });
 
-test('a box that spans two columns is split', () => {
+test('a name that wraps over three lines is one drink', () => {
   const drawing = `
-    Merlot 5.50 Chablis 7.50
-    Malbec 6.50 Riesling 8.50`;
+    Stone Ridge Merlot      7.00
+    Hollow Creek Old        9.00
+    Vine Cabernet
+    Sauvignon Reserve
+    Finca Alta Malbec       8.00`;
   assert.deepEqual(parseField('price', drawing), {
-    Merlot: 5.5,
-    Malbec: 6.5,
-    Chablis: 7.5,
-    Riesling: 8.5,
+    'Stone Ridge Merlot': 7,
+    'Hollow Creek Old Vine Cabernet Sauvignon Reserve': 9,
+    'Finca Alta Malbec': 8,
   });
 });
 
-test('a currency sign that was read as a letter still marks a price', () => {
+test('a section without prices is a list of drinks, on a menu that has prices', () => {
   const drawing = `
-    Negroni S12
-    Mojito E9.50`;
-  assert.deepEqual(parseField('price', drawing), { Negroni: 12, Mojito: 9.5 });
+    COFFEE
+    Cortado        3.50
+    Mocha          4.00
+    Latte          4.00
+
+    TEA
+    Silver Cloud
+    Mountain Mist
+    Wild Orchard
+    Winter Garden`;
+  assert.equal(parseMenuPage(buildPage(drawing)).length, 7);
 });
 
-test('a litre sign that was read as a digit is not part of the price', () => {
-  assert.deepEqual(parseField('price', 'Schwarzbier 0,514,80'), { Schwarzbier: 4.8 });
+test('a title above the price column does not take its prices', () => {
+  const drawing = `
+                 Seawall
+
+    Cortado        3.50
+    Mocha          4.00`;
+  const enlargeFirstLine = ([x, y]) => [x, y < 40 ? y - 60 : y];
+  assert.deepEqual(parseField('price', drawing, enlargeFirstLine), { Cortado: 3.5, Mocha: 4 });
 });
 
 test('a bilingual menu lists each drink once', () => {

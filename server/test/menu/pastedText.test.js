@@ -21,6 +21,11 @@ describe('formatting', () => {
       'Negroni - gin, Campari, vermouth\nVelvet Hour - rum, blackberry, lemon',
     'descriptions in parentheses': 'Negroni (gin, Campari) 9\nVelvet Hour (rum, lemon) 11',
     'dietary marks': 'Cocktails\nNegroni (VG, GF) 9\nVelvet Hour¹ 11',
+    'allergen letters': 'Cocktails\nNegroni (O) 9\nVelvet Hour (C, G) 11',
+    'additive numbers': 'Cocktails\nNegroni 1), 3) 9,00\nVelvet Hour 2,9 0,3 l 11,00',
+    badges: 'Cocktails\nNegroni 9\nVelvet Hour NEW! 11',
+    'navigation links': 'Cocktails\nNegroni\nVelvet Hour\nPrivate Events\nHours',
+    'a date': 'Cocktails\nMarch 3, 2024\nNegroni\nVelvet Hour',
     'lost line breaks': 'Cocktails\nNegroni $9, Velvet Hour $11',
     'web page boilerplate':
       'Skip to content\nCocktails\nNegroni 9\nVelvet Hour 11\nFollow us\n© 2024 The Swan',
@@ -41,6 +46,8 @@ describe('names that stay whole', () => {
     'Gin & Tonic',
     'Fernet-Branca',
     'B-52',
+    'After Hours',
+    'Sunshine in a Glass',
     'Muga (Gran Reserva)',
     'Peroni 0.0%',
   ];
@@ -72,6 +79,16 @@ describe('fields', () => {
 
   test('tabs separate cells', () => {
     const items = parseLines('Dog Days\tFoxhole\tIPA - New England\t5,2 %');
+    assert.deepEqual(items.map(selectFields), [EXPECTED_FIELDS]);
+  });
+
+  test('slashes separate the fields of a line with an ABV', () => {
+    const items = parseLines('Dog Days / Foxhole / Kölsch / 5.2% / £6');
+    assert.deepEqual(items.map(selectFields), [{ ...EXPECTED_FIELDS, style: 'Kölsch' }]);
+  });
+
+  test('tap list software puts the style after the name', () => {
+    const items = parseLines('1. Dog Days IPA - New England', '5.2% ABV • 30 IBU • Foxhole');
     assert.deepEqual(items.map(selectFields), [EXPECTED_FIELDS]);
   });
 

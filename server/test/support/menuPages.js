@@ -1,4 +1,5 @@
 // Builds the reader's output for a menu drawn as a grid of characters, without rendering an image.
+const { parseMenuPage } = require('../../lib/menu');
 
 const CHARACTER_WIDTH = 11;
 const LINE_HEIGHT = 22;
@@ -40,4 +41,9 @@ function mapNamesTo(field, items) {
   return Object.fromEntries(items.map((item) => [item.name, item[field]]));
 }
 
-module.exports = { buildPage, createRotation, mapNamesTo };
+/** Returns `{ [item.name]: item[field] }` for the menu in `drawing`. */
+function parseField(field, drawing, transformPoint) {
+  return mapNamesTo(field, parseMenuPage(buildPage(drawing, transformPoint)));
+}
+
+module.exports = { buildPage, createRotation, mapNamesTo, parseField };

@@ -1,6 +1,6 @@
 // Works out what a heading says about the entries under it.
 const { findDrinkWords } = require('../headings');
-const { FOODS, WINE_COLORS, findTerms } = require('../vocabulary');
+const { FOODS, findTerms } = require('../vocabulary');
 
 /** The section of entries that have no heading above them. */
 const UNTITLED_SECTION = {
@@ -22,7 +22,7 @@ function listNamedCollections(line) {
 /** "White" alone means wine, except among teas and spirits, which also come in colours. */
 function isWineColor(line, outerSection) {
   const hasOwnColors = outerSection.collections.some((name) => ['Tea', 'Spirits'].includes(name));
-  return WINE_COLORS.hasPhrase(line.name) && !hasOwnColors;
+  return line.isWineColor && !hasOwnColors;
 }
 
 /**

@@ -61,13 +61,13 @@ function getSectionWeight({ kind, isInherited }) {
   return isInherited ? INHERITED_SECTION_WEIGHT : (SECTION_WEIGHTS[kind] ?? 0);
 }
 
-/** Returns `entries` with `confidence`, from 0 to 1. */
+/** Returns `entries` with their `evidence` and `confidence`, from 0 to 1. */
 function addConfidences(entries) {
   const irregularities = listIrregularities(entries);
-  const scoredEntries = entries.map((entry) => ({
-    ...entry,
-    textScore: sumWeights(TEXT_WEIGHTS, collectEvidence(entry)),
-  }));
+  const scoredEntries = entries.map((entry) => {
+    const evidence = collectEvidence(entry);
+    return { ...entry, evidence, textScore: sumWeights(TEXT_WEIGHTS, evidence) };
+  });
   const menuScore = DRINK_PRIOR + MENU_WEIGHT * countVotes(scoredEntries);
 
   return scoredEntries.map((entry, index) => {

@@ -70,12 +70,20 @@ function isFlavorName(food, { collections, isInherited }) {
   return hasInventedNames && DESSERTS_IN_DRINK_NAMES.keys.has(food.key);
 }
 
-/** Returns the facts about `entry` that `addConfidences` weighs. */
+/** Under "Cocktails", an entry that is made with a spirit is a drink whatever its name. */
+function hasCocktailRecipe({ collections, isInherited }, detailTerms) {
+  const isSpirit = (term) => !term.isAmbiguous && ['Whisky', 'Spirits'].includes(term.collection);
+  return !isInherited && collections.join() === 'Cocktails' && detailTerms.some(isSpirit);
+}
+
+/** Returns the facts about `entry` that tell a drink from a dish. */
 function collectEvidence(entry) {
   const { name, description } = entry;
   const nameTerms = findNameTerms(name);
   const detailTerms = findDrinkTerms(description);
-  const foods = findFoods(name, nameTerms).filter((food) => !isFlavorName(food, entry.section));
+  const foods = hasCocktailRecipe(entry.section, detailTerms)
+    ? []
+    : findFoods(name, nameTerms).filter((food) => !isFlavorName(food, entry.section));
   const extras = EXTRAS.findPhrases(name);
   const isDish = isHeadNoun(name, foods, nameTerms);
   const isWholeName = nameTerms.length > 0 && listUncoveredWords(name, nameTerms).length === 0;
@@ -90,6 +98,7 @@ function collectEvidence(entry) {
     hasFoodModifier: foods.length > 0 && !isDish,
     namesDrink: !isDish && (isWholeName || nameTerms.some((term) => !term.isAmbiguous)),
     mayNameDrink: !isDish && nameTerms.length > 0,
+    endsWithDrink: nameTerms.some((term) => !/\p{L}/u.test(name.slice(term.end))),
     isKnownDrink:
       isWholeName ||
       nameTerms.some((term) => term.kind === 'producer' && term.start === 0 && !term.isAmbiguous),

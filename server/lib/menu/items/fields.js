@@ -8,6 +8,8 @@ const MIN_PRODUCER_FIRST_COUNT = 2;
 const MIN_PRODUCER_FIRST_FRACTION = 0.2;
 // Tap list software prints the style after the name, over a line like "5% ABV • 30 IBU • Brewery".
 const TAP_LIST_LINE_PATTERN = /^[\d.]{1,5} ?% ?ABV.{0,12}[•·]/i;
+// "Sour" alone is no known style, since it also ends the names of cocktails.
+const SOUR_FAMILY_PATTERN = /\bsour$/i;
 
 function mentionsStyle(text) {
   return findTerms(text).some((term) => ['style', 'collection'].includes(term.kind));
@@ -19,11 +21,20 @@ function assignByHeader({ name, details, tableFields }) {
   return { name: getCell('name') ?? name, producer: getCell('producer'), style: getCell('style') };
 }
 
-function splitTapListName({ name, descriptionLines }) {
-  if (!TAP_LIST_LINE_PATTERN.test(descriptionLines[0]?.cells[0])) return null;
+/** Returns the index of the beer style that ends `name`, or -1. */
+function findFinalStyleIndex(name) {
   const term = findTerms(name).at(-1);
-  if (term?.kind !== 'style' || term.start === 0 || term.end < name.length) return null;
-  return { name: name.slice(0, term.start).trim(), style: name.slice(term.start) };
+  const endsWithStyle = term?.kind === 'style' && term.end === name.length;
+  return endsWithStyle ? term.start : name.search(SOUR_FAMILY_PATTERN);
+}
+
+/** Splits "Dog Days Kölsch" and "Dog Days IPA - American". */
+function splitTapListName({ name, nameLine, details, descriptionLines }) {
+  if (!TAP_LIST_LINE_PATTERN.test(descriptionLines[0]?.cells[0])) return null;
+  if (details.length > 0 && !nameLine.text.startsWith(`${name} - `)) return null;
+  const index = findFinalStyleIndex(name);
+  if (index <= 0) return null;
+  return { name: name.slice(0, index).trim(), style: [name.slice(index), ...details].join(' - ') };
 }
 
 /** Reads `Name | Producer | Style`, where either detail may be missing. */
@@ -39,7 +50,7 @@ function assignByContent(entry, details, isProducerFirst) {
     listTexts('style').at(-1) ??
     properNouns.findLast((text) => isStyleCell(text) || mentionsStyle(text));
   const producer = listTexts('producer')[0] ?? properNouns.find((text) => text !== style);
-  return { name: entry.name, producer, style, ...(style ? null : splitTapListName(entry)) };
+  return { name: entry.name, producer, style, ...splitTapListName(entry) };
 }
 
 function startsWithBrewery({ nameLine }, detail) {

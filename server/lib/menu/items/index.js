@@ -5,11 +5,10 @@ const { buildNameKey } = require('@aftersip/common/text');
 const { identifyDrink } = require('../../knowledge');
 const { addCollections } = require('./collections');
 const { addConfidences } = require('./confidence');
+const { isDrinksMenu } = require('./drinksMenu');
 const { assignFields } = require('./fields');
 
 const MIN_ITEM_CONFIDENCE = 0.5;
-
-const MIN_MENU_CONFIDENCE = 0.7;
 
 function truncateText(text) {
   return text ? text.slice(0, MAX_NAME_LENGTH).toWellFormed().trim() : null;
@@ -50,16 +49,11 @@ function removeDuplicates(items) {
   return [...itemsByKey.values()];
 }
 
-function provesDrinksMenu({ confidence, section, price }) {
-  return confidence >= MIN_MENU_CONFIDENCE || (section.kind === 'drinks' && price !== null);
-}
-
 /** Returns the items for the drinks among `entries`, or `[]` without clear evidence of one. */
 function buildItems(entries) {
-  const drinks = addConfidences(assignFields(entries)).filter(
-    (entry) => entry.confidence >= MIN_ITEM_CONFIDENCE,
-  );
-  if (!drinks.some(provesDrinksMenu)) return [];
+  const scoredEntries = addConfidences(assignFields(entries));
+  const drinks = scoredEntries.filter((entry) => entry.confidence >= MIN_ITEM_CONFIDENCE);
+  if (!isDrinksMenu(drinks, scoredEntries)) return [];
   return removeDuplicates(addCollections(drinks).map(buildItem));
 }
 

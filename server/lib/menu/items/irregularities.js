@@ -48,7 +48,10 @@ function listIrregularities(entries) {
       isSentence: isSentence(entry),
       hasHeadingWords: ['category', 'titled'].includes(nameLine.heading?.certainty),
       isIllegible: nameLine.confidence < MIN_LEGIBLE_CONFIDENCE,
-      isFragment: nameLine.isPhotographed && FRAGMENT_PATTERN.test(name),
+      isFragment:
+        nameLine.isPhotographed &&
+        FRAGMENT_PATTERN.test(name) &&
+        nameLine.detailKind !== 'producer',
     };
   });
 }

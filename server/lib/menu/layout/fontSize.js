@@ -20,13 +20,16 @@ function estimateFromHeight({ text, height }) {
   return DESCENDER_PATTERN.test(text) ? height : height / HEIGHT_RATIO_WITHOUT_DESCENDERS;
 }
 
-function estimateFromWidth({ text, left, right }) {
+/** Returns the approximate width of `text`, in ems. */
+function estimateEmCount(text) {
   let emCount = 0;
   for (const glyph of text) {
     emCount += GLYPH_WIDTHS.find(([pattern]) => pattern.test(glyph))?.[1] ?? DEFAULT_GLYPH_WIDTH;
   }
-  return (right - left) / emCount;
+  return emCount;
 }
+
+const estimateFromWidth = ({ text, left, right }) => (right - left) / estimateEmCount(text);
 
 function hasReliableWidth({ text, confidence }) {
   return (
@@ -47,4 +50,4 @@ function addFontSizes(boxes) {
   });
 }
 
-module.exports = { addFontSizes };
+module.exports = { addFontSizes, estimateEmCount };

@@ -8,6 +8,9 @@ const MISREAD_CURRENCY_PATTERN =
 const ATTACHED_EURO_PATTERN = /[E¤] ?(\d{1,2}(?:[.,]\d\d)?)(?![\d%])/g;
 // The "l" of "0,5 l 4,80" is read as "1", and the spaces around it are lost.
 const MISREAD_LITRE_PATTERN = /(?<= 0[.,](?:25|33|75|[1-7]))[1lI](?=\d{1,2}[.,]\d\d)/;
+// A reader without Cyrillic spells "мл" as "mn", "mm" or "m".
+const MISREAD_MILLILITRE_PATTERN =
+  /(?<!\d[.,]?)\.{0,2}([1-9]\d{0,2}[05])(?: ?[mM][nmN]|m)(?!\p{L})/gu;
 // An icon beside a price is read as a Chinese character.
 const MISREAD_ICON_PATTERN = /(?<=\d[.,]\d\d)(?![元円])\p{sc=Han}$/u;
 // No word starts with "l" and one of these consonants: "lced" is "Iced".
@@ -32,6 +35,7 @@ function repairMisreadings(text) {
       .replace(MISREAD_LEADER_PATTERN, '')
       .replace(MISREAD_ICON_PATTERN, '')
       .replace(MISREAD_LITRE_PATTERN, 'l ')
+      .replace(MISREAD_MILLILITRE_PATTERN, '$1ml')
       .replace(LOST_SPACE_PATTERN, ' ')
       .replace(MISREAD_CAPITAL_I_PATTERN, 'I')
       .replace(MISREAD_CURRENCY_PATTERN, GENERIC_CURRENCY_SIGN),

@@ -1,5 +1,6 @@
 // Lays out the reader's boxes as columns of rows.
 const { computeMedian, computeQuantile } = require('../../text/statistics');
+const { WIDE_SPACE } = require('../lines/cleanText');
 const { buildColumns } = require('./columns');
 const { buildFragments } = require('./fragments');
 const { buildRows } = require('./rows');
@@ -12,10 +13,15 @@ const WIDTH_QUANTILE = 0.8;
 const PRICE_WIDTH = 3.5;
 const GAP_ABOVE_FIRST_ROW = 1;
 
+/** A price in a column may stand beside any line of a name, but one in the text ends the name. */
+function endsWithInlinePrice({ hasPrice, cells }) {
+  return hasPrice && cells.length === 1 && !cells[0].includes(WIDE_SPACE);
+}
+
 /** Returns whether the first word of `rows[index]` would not have fitted on the row above. */
 function mayBeWrapped(rows, index) {
   const [upper, row] = [rows[index - 1], rows[index]];
-  if (!upper) return false;
+  if (!upper || endsWithInlinePrice(upper)) return false;
   const nearbyRows = rows.slice(
     Math.max(0, index - WIDTH_SAMPLE_RADIUS),
     index + WIDTH_SAMPLE_RADIUS,
@@ -26,7 +32,7 @@ function mayBeWrapped(rows, index) {
   );
   const characterWidth = (row.textRight - row.left) / row.text.length;
   const firstWordWidth = (row.text.split(' ')[0].length + 1) * characterWidth;
-  const hasPriceColumn = [upper, row].some(({ right, textRight }) => right > textRight);
+  const hasPriceColumn = nearbyRows.some(({ right, textRight }) => right > textRight);
   const textWidth = columnWidth - (hasPriceColumn ? PRICE_WIDTH * row.fontSize : 0);
   return upper.textRight - upper.left + firstWordWidth > textWidth;
 }

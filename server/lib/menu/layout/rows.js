@@ -1,5 +1,6 @@
 // Joins fragments into rows: the words of one line, with the numbers printed beside them.
 const { WIDE_SPACE } = require('../lines/cleanText');
+const { areSeparateDrinks } = require('../lines/details');
 const { findLeadingNumbers, isItemNumber } = require('./leadingNumbers');
 const {
   findLeftNeighbors,
@@ -13,6 +14,7 @@ const MAX_WORD_GAP = 1.2;
 const MAX_DETAIL_GAP = 2;
 const MAX_ALIGNMENT_OFFSET = 0.5;
 const MAX_LINE_PITCH = 3;
+const MAX_GAP_ABOVE_PRICE = 2.25;
 
 const MAX_SAME_FONT_RATIO = 1.25;
 
@@ -76,13 +78,22 @@ function buildRows(fragments) {
 
   function continuesText(text, previous, row) {
     const isNear = isSameRow(previous, text) && getHorizontalGap(previous, text) < MAX_DETAIL_GAP;
-    return isNear && row.hasWords && !row.hasPrice && !columnStarts.has(text);
+    return (
+      isNear &&
+      row.hasWords &&
+      !row.hasPrice &&
+      !columnStarts.has(text) &&
+      !areSeparateDrinks(previous.words, text.words)
+    );
   }
 
   // A number joins the row on its left at any distance, unless it sits under text of its own column.
   function isUnderOwnText(number, previous) {
     const upper = upperNeighbors.get(number);
-    if (!upper || upper.left <= previous.right || !isNextLine(upper, number)) return false;
+    if (!upper || upper.left <= previous.right) return false;
+    // The height of `upper` does not count, or a large title would take prices far below it.
+    const lineHeight = Math.max(number.height, previous.height);
+    if (number.top - upper.bottom > MAX_GAP_ABOVE_PRICE * lineHeight) return false;
     const isRightAlignedNote =
       !columnStarts.has(upper) && Math.abs(upper.right - number.right) <= number.height;
     return !isRightAlignedNote && getHorizontalGap(previous, number) > MAX_WORD_GAP;

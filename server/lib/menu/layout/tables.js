@@ -1,9 +1,8 @@
 // Tells the columns of a table (name, brewery, style) from separate lists printed side by side.
 const { computeFraction } = require('../../text/statistics');
 const { parseHeading } = require('../headings');
-const { classifyDetail } = require('../lines/details');
+const { classifyDetail, isDrinkName } = require('../lines/details');
 const { isProse } = require('../lines/wording');
-const { findTerms, listUncoveredWords } = require('../vocabulary');
 const { findLeftNeighbors, findUpperNeighbors, isSameRow } = require('./neighbors');
 const { appendCells } = require('./rows');
 
@@ -14,11 +13,6 @@ const MAX_DRINK_NAME_FRACTION = 0.35;
 // How much more often a trait must occur in the right column than in the left one.
 const MIN_QUANTITY_CONTRAST = 0.6;
 const MIN_WORDING_CONTRAST = 0.4;
-// A beer style or a grape may describe a drink. "Latte", "Negroni" or "Absolut" is the drink.
-const DRINK_NAME_COLLECTIONS = {
-  style: ['Coffee', 'Tea', 'Cocktails', 'Other'],
-  producer: ['Whisky', 'Spirits', 'Other'],
-};
 
 function isAligned(upper, lower) {
   const leftOffset = upper.left - lower.left;
@@ -42,24 +36,12 @@ function findStacks(upperNeighbors) {
 const isCategory = ({ words }) => parseHeading(words)?.certainty === 'category';
 const isDetail = ({ words }) => classifyDetail(words) !== null || isProse(words);
 
-function isDrinkName({ words }) {
-  const terms = findTerms(words).filter((term) =>
-    DRINK_NAME_COLLECTIONS[term.kind]?.includes(term.collection),
-  );
-  return (
-    terms.length > 0 &&
-    !words.includes(',') &&
-    listUncoveredWords(words, terms).length <= 1 &&
-    !isProse(words)
-  );
-}
-
 /** Returns whether the right rows of `pairs` describe the left ones. */
 function isDetailColumn(pairs) {
   const computeContrast = (hasTrait) =>
     computeFraction(pairs, ({ right }) => hasTrait(right)) -
     computeFraction(pairs, ({ left }) => hasTrait(left));
-  const isSeparateList = ({ left, right }) => isDrinkName(right) || isCategory(left);
+  const isSeparateList = ({ left, right }) => isDrinkName(right.words) || isCategory(left);
   if (computeFraction(pairs, isSeparateList) > MAX_DRINK_NAME_FRACTION) return false;
   return (
     computeContrast((row) => row.hasPrice) >= MIN_QUANTITY_CONTRAST ||

@@ -7,7 +7,7 @@ const { parseAmounts } = require('./prices');
 
 const NUMBER = String.raw`\d{1,6}(?:[.,]\d)?`;
 const TRAILING_NUMBERS_PATTERN = new RegExp(
-  String.raw`(?<!\b(?:no|nr|(?<!small )batch|bin|vol|series)\.?|[#°º])(?:[ -]|(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
+  String.raw`(?<!\b(?:no|nr|(?<!small )batch|bin|vol|series)\.?|[#°º&])(?:[ -]|(?<=\p{L}{3}|[\p{sc=Han})]))(${NUMBER}(?: ?/ ?${NUMBER}){0,3})\.?$`,
   'iu',
 );
 const LIST_SEPARATOR_PATTERN = /[,|•·]/;
@@ -17,6 +17,7 @@ const YEAR_RANGE = { min: 1500, max: 2049 };
 const GLASSES_PER_BOTTLE = { min: 2.5, max: 6 };
 const MIN_PRICED_FRACTION = 0.2;
 const MAX_PRICE_RATIO = 6;
+const MIN_SERIES_FRACTION = 0.75;
 const MIN_NON_AGE_FRACTION = 0.4;
 
 function isYear(amount) {
@@ -55,16 +56,33 @@ function applyTrailingPrice(line, candidate) {
 function resolveGlassPrice(line) {
   const candidate = line.price !== null && !line.isTabular && findTrailingNumber(line.texts.at(-1));
   if (!candidate?.isWine) return line;
-  const ratio = line.price / candidate.amount;
-  return ratio >= GLASSES_PER_BOTTLE.min && ratio <= GLASSES_PER_BOTTLE.max
-    ? applyTrailingPrice(line, candidate)
-    : line;
+  const ratio = line.lastPrice / candidate.amount;
+  const fitsBottle = ratio >= GLASSES_PER_BOTTLE.min && ratio <= GLASSES_PER_BOTTLE.max;
+  return fitsBottle && candidate.amount < line.price ? applyTrailingPrice(line, candidate) : line;
+}
+
+// A second number, or one that is no usual age, shows that the last number is a price.
+const isNoAge = ({ mayBeAge, text }) => !mayBeAge || /\d/.test(text);
+
+const hasPriceCell = (line) => line.price !== null && line.cells.length > 1 && !line.isTabular;
+
+/** Returns the 9 of "Ardbeg 10 9 | 17", which may be the price of a smaller serving, or null. */
+function findLowerPrice(line) {
+  const candidate = hasPriceCell(line) && findTrailingNumber(line.texts.at(-1));
+  return candidate && candidate.amount < line.price ? candidate : null;
+}
+
+/** Returns whether `lines` put a separator between prices but none before the first price. */
+function hasUnseparatedFirstPrices(lines) {
+  const candidates = lines.map(findLowerPrice).filter(Boolean);
+  return (
+    candidates.length >= MIN_SERIES_FRACTION * lines.filter(hasPriceCell).length &&
+    computeFraction(candidates, isNoAge) >= MIN_NON_AGE_FRACTION
+  );
 }
 
 /** Returns a predicate for the `candidates` whose number is an age. */
 function createAgeTest(candidates, lines) {
-  // A second number, or one that is no usual age, shows that the last numbers are prices.
-  const isNoAge = ({ mayBeAge, text }) => !mayBeAge || /\d/.test(text);
   const agedDrinks = candidates.filter(({ isAgedDrink }) => isAgedDrink);
   if (computeFraction(agedDrinks, isNoAge) >= MIN_NON_AGE_FRACTION) return () => false;
 
@@ -92,8 +110,11 @@ function createPriceResolver(lines) {
   const isAge = createAgeTest(candidates, lines);
   const isUsualNotation = candidates.length > amounts.length / 2;
   const hasBarePrices = amounts.length >= MIN_PRICED_FRACTION * lines.length;
+  const hasLowerPrices = hasUnseparatedFirstPrices(lines);
 
   return (line) => {
+    const lowerPrice = hasLowerPrices && findLowerPrice(line);
+    if (lowerPrice) return applyTrailingPrice(line, lowerPrice);
     const candidate = candidatesByLine.get(line);
     if (!candidate || !hasBarePrices) return resolveGlassPrice(line);
     const { amount } = candidate;

@@ -6,11 +6,19 @@ const {
   findTerms,
   listUncoveredWords,
 } = require('../vocabulary');
+const { isProse } = require('./wording');
 
 const PLACE_KINDS = ['region', 'country'];
 // "Portland, OR"
 const STATE_SUFFIX_PATTERN = /, ?[A-Z]{2}$/;
+// Spanish lists head each region with its designation: "D.O. Rueda", "D.O.Ca. Rioja".
+const DESIGNATION_PREFIX_PATTERN = /^D\. ?O\b(?!\.M\.)/;
 const MAX_PRODUCER_LENGTH = 60;
+// A beer style or a grape may describe a drink. "Latte", "Negroni" or "Absolut" is the drink.
+const DRINK_NAME_COLLECTIONS = {
+  style: ['Coffee', 'Tea', 'Cocktails', 'Other'],
+  producer: ['Whisky', 'Spirits', 'Other'],
+};
 
 function isCompany(text) {
   return (
@@ -22,6 +30,7 @@ function isCompany(text) {
 /** Returns 'style', 'origin' or 'producer' if that is all that `text` states, otherwise null. */
 function classifyDetail(text) {
   if (isCompany(text)) return 'producer';
+  if (DESIGNATION_PREFIX_PATTERN.test(text)) return 'origin';
   const terms = findTerms(text);
   const qualifiers = STYLE_QUALIFIERS.findPhrases(text);
   const spans = [...terms, ...qualifiers, ...CONNECTORS.findPhrases(text)];
@@ -50,4 +59,38 @@ function isAppellation(text) {
   return isWholeText && term.kind === 'region' && term.collection === 'Wine' && term.style !== null;
 }
 
-module.exports = { classifyDetail, endsWithPlace, isAppellation, isCompany };
+const isDrinkNameTerm = (term) => DRINK_NAME_COLLECTIONS[term.kind]?.includes(term.collection);
+
+/** Returns whether `text` names a known drink, with at most one other word. */
+function isDrinkName(text) {
+  const terms = findTerms(text).filter(isDrinkNameTerm);
+  return (
+    terms.length > 0 &&
+    !text.includes(',') &&
+    listUncoveredWords(text, terms).length <= 1 &&
+    !isProse(text)
+  );
+}
+
+/** Returns whether a known term starts in `firstText` and ends in `secondText`. */
+function sharesTerm(firstText, secondText) {
+  return findTerms(`${firstText} ${secondText}`).some(
+    ({ start, end }) => start < firstText.length && end > firstText.length + 1,
+  );
+}
+
+/** Returns whether the texts name a drink each. "Espresso" and "Martini" name one together. */
+function areSeparateDrinks(firstText, secondText) {
+  return isDrinkName(firstText) && isDrinkName(secondText) && !sharesTerm(firstText, secondText);
+}
+
+module.exports = {
+  areSeparateDrinks,
+  classifyDetail,
+  endsWithPlace,
+  isAppellation,
+  isCompany,
+  isDrinkName,
+  isDrinkNameTerm,
+  sharesTerm,
+};

@@ -1,9 +1,9 @@
 // Turns the rows of a layout into lines: text split from its quantities, with its wording measured.
 const { createPriceResolver } = require('./barePrices');
-const { describeLine } = require('./describeLine');
+const { describeLines } = require('./describeLine');
 const { createTranslationRemover, foldQuantityLines } = require('./folding');
 const { expandInlineLists } = require('./inlineLists');
-const { createItemNumberResolver } = require('./itemNumbers');
+const { createItemNumberResolver, joinVintageCell } = require('./itemNumbers');
 const { parseRow } = require('./parseRow');
 const { completeVariants } = require('./variants');
 
@@ -18,8 +18,11 @@ function parseLines(columns) {
   const resolveItemNumber = createItemNumberResolver(foldedColumns.flat());
 
   return columns.map(({ parentRow }, index) => {
-    const lines = foldedColumns[index].map(resolvePrice).map(resolveItemNumber);
-    return { parentRow, lines: completeVariants(expandInlineLists(lines)).map(describeLine) };
+    const lines = foldedColumns[index]
+      .map(resolvePrice)
+      .map(resolveItemNumber)
+      .map(joinVintageCell);
+    return { parentRow, lines: describeLines(completeVariants(expandInlineLists(lines))) };
   });
 }
 

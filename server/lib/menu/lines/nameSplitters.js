@@ -1,9 +1,10 @@
 // The ways in which details follow a name without a clear separator. Each splitter takes the text
 // and its line, and returns the name followed by whatever it cut off.
-const { CONNECTORS, EXTRAS, SERVINGS, findTerms } = require('../vocabulary');
-const { classifyDetail, endsWithPlace } = require('./details');
+const { CONNECTORS, EXTRAS, SERVINGS, findTerms, splitWords } = require('../vocabulary');
+const { classifyDetail, endsWithPlace, isDrinkNameTerm } = require('./details');
+const { splitAtComma, splitAtFinalPlace } = require('./placeSplitters');
 const { isQuantityText } = require('./quantities');
-const { getLetterCase, isProse } = require('./wording');
+const { getLetterCase, isProse, splitAt } = require('./wording');
 
 const PARENTHESIS_PATTERN = /[([]([^()[\]]*)[)\]]?/g;
 const MIXED_CASE_WORD_PATTERN = /\p{Lu}?\p{Ll}/u;
@@ -11,10 +12,10 @@ const MIN_UPPER_CASE_NAME_LETTERS = 5;
 const INGREDIENT_LIST_PATTERN =
   /^((?:[\p{Lu}\d&][^ ,]* ){1,5})(\p{Ll}{3}[^,\p{Lu}]*,.*(?:,|&| and ).*)$/u;
 // The reader often loses one of the spaces around a dash.
-const HALF_SPACED_DASH_PATTERN = /(?<= )-|(?<= \S{1,20})- /;
-const MIN_NAME_WORDS_BEFORE_PLACE = 2;
-
-const splitAt = (text, index) => [text.slice(0, index), text.slice(index)];
+const HALF_SPACED_DASH_PATTERN = /(?<= )-|(?<= \S{1,20})- |- (?=\p{Lu})/u;
+const SLASH = ' / ';
+const MIN_SLASHED_FIELDS = 3;
+const MIN_SENTENCE_WORDS = 3;
 
 function isAside(text) {
   return (
@@ -67,39 +68,23 @@ function splitAtHyphen(text) {
   return isDetail && !isInsideTerm && !endsWithPlace(rest) ? splitAt(text, index) : [text];
 }
 
-function namesWineStyle(text) {
-  return findTerms(text).some(
-    ({ kind, collection, style }) => kind !== 'producer' && collection === 'Wine' && style,
-  );
+/** Splits "Dog Days / Foxhole / Kölsch / 4.7%", but not "Coke / Diet Coke / Fanta". */
+function splitAtSlashes(text, { abv, cells }) {
+  const hasSlashedFields = abv !== null && cells[0].split(SLASH).length >= MIN_SLASHED_FIELDS;
+  return hasSlashedFields ? text.split(SLASH) : [text];
 }
 
-function isOriginOrBeerStyle(text) {
-  const kind = classifyDetail(text);
-  return kind === 'origin' || (kind === 'style' && findTerms(text).at(-1)?.collection === 'Beer');
-}
-
-/** Splits "Finca Alta Malbec, Mendoza, Argentina", but keeps the wine in "Louis Jadot, Chablis". */
-function splitAtComma(text) {
-  const parts = text.split(/(?=,| \/ )/);
-  const namePartCount =
-    parts.length > 1 && namesWineStyle(parts[1]) && !namesWineStyle(parts[0]) ? 2 : 1;
-  const detailIndex = parts.findIndex(
-    (part, index) => index >= namePartCount && isOriginOrBeerStyle(part),
-  );
-  return detailIndex < 0 ? [text] : splitAt(text, parts.slice(0, detailIndex).join('').length);
-}
-
-/** Splits "Finca Alta Malbec Argentina", where the reader did not report the change of font. */
-function splitAtFinalPlace(text, { isPhotographed }) {
-  if (!isPhotographed || !endsWithPlace(text)) return [text];
-  const [place, termBefore] = findTerms(text).toReversed();
-  const isOrigin =
-    place?.kind === 'country' || (place?.kind === 'region' && termBefore?.kind === 'style');
-  if (!isOrigin) return [text];
-  const words = text.slice(0, place.start).trim().split(' ');
-  const isWholeName =
-    words.length >= MIN_NAME_WORDS_BEFORE_PLACE && !CONNECTORS.hasPhrase(words.at(-1));
-  return isWholeName ? splitAt(text, place.start) : [text];
+/** Splits "Flat White Double shot and velvety milk", where the reader lost a dash or a font change. */
+function splitAtSentence(text, { isPhotographed, price }) {
+  const term = isPhotographed && price !== null && findTerms(text).find(isDrinkNameTerm);
+  if (!term) return [text];
+  const [name, rest] = splitAt(text, term.end);
+  const contentWords = splitWords(rest).filter((word) => !CONNECTORS.keys.has(word.key));
+  const isSentence =
+    /^ \p{Lu}/u.test(rest) &&
+    contentWords.length >= MIN_SENTENCE_WORDS &&
+    (getLetterCase(rest) === 'sentence' || isProse(rest));
+  return isSentence && getLetterCase(name) === 'title' ? [name, rest] : [text];
 }
 
 const NAME_SPLITTERS = [
@@ -107,6 +92,8 @@ const NAME_SPLITTERS = [
   splitAtCaseChange,
   splitAtIngredients,
   splitAtHyphen,
+  splitAtSlashes,
+  splitAtSentence,
   splitAtComma,
   splitAtFinalPlace,
 ];

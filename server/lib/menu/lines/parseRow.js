@@ -26,12 +26,14 @@ function parseRow(row) {
     : extractQuantities(firstCell);
   const parts = [firstPart, ...laterParts];
   const texts = parts.flatMap((part) => part.texts);
+  const prices = parts.flatMap((part) => part.prices);
   return {
     ...row,
     rows: [row],
     cells,
     texts,
-    price: parts.flatMap((part) => part.prices)[0] ?? null,
+    price: prices[0] ?? null,
+    lastPrice: prices.at(-1) ?? null,
     abv: parts.find((part) => part.abv !== null)?.abv ?? null,
     hasVolume: parts.some((part) => part.hasVolume),
     hasListMarker: row.hasListMarker || firstCell !== cells[0],

@@ -2,7 +2,7 @@
 
 const CURRENCY_CODE =
   'EUR|USD|GBP|CHF|SEK|NOK|DKK|PLN|CZK|HUF|CAD|AUD|NZD|MXN|BRL|JPY|RMB|KRW|INR|AED';
-const CURRENCY_PREFIX = String.raw`(?<!\p{L})(?:(?:R|US|A|C|NZ|HK|NT|S)\$|(?:${CURRENCY_CODE}|RM|Rp|Rs|[Kk]r|Fr)\.?)|\p{Sc}`;
+const CURRENCY_PREFIX = String.raw`(?<!\p{L})(?:(?:R|US|A|C|NZ|HK|NT|S)\$|(?:${CURRENCY_CODE}|[Ee]uro|RM|Rp|Rs|[Kk]r|Fr)\.?)|\p{Sc}`;
 // "py6" is how a reader without Cyrillic spells "руб".
 const CURRENCY_WORD = String.raw`${CURRENCY_CODE}|[Ee]uros?|[Kk]r|z[łlt]|K[čc]|Ft|lei|TL|руб|py6|р|грн|лв|ريال|درهم|جنيه|บาท|[元円원đ]`;
 const CURRENCY_SUFFIX = String.raw` ?\p{Sc}(?!\d)|(?:,-)? ?(?:${CURRENCY_WORD})(?!\p{L})\.?|[kK](?!\p{L})|[.,:/][-–]`;

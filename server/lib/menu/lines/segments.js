@@ -4,7 +4,7 @@ const { NAME_SPLITTERS } = require('./nameSplitters');
 const { isVariant } = require('./variants');
 
 const SEPARATOR_PATTERN = / [-~] | ?– ?(?!\d)|—|: | ?[|丨•] ?| · ?|· | \/\/ | {2}/;
-const EDGE_CHARACTERS = ' ,;:|/•·–—-=~@$€£¥';
+const EDGE_CHARACTERS = ' ,;:|/•·–—-=~<@$€£¥';
 // What is left of a dot leader, unlike the period of "Co." or "V.S.O.P."
 const FINAL_PERIOD_PATTERN = /(?<=[^. ]{3}) ?\.$/;
 // With more parts, "Silver" or "Mango" is the first of a list of ingredients.

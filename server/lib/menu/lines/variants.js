@@ -7,12 +7,13 @@ const AGE_PATTERN = /^\d\d? ?(?:years?|yrs?|y\.?o|años|ans|anni|jahre)\b/i;
 
 const CASK_PATTERN = /^\w+ (?:cask|wood)$/i;
 
+const startsWithAge = (text) => AGE_PATTERN.test(text);
 const hasPrice = (line) => (line.price ?? line.foldedPrice) !== null;
 
 /** Returns whether `text` only tells apart the products of a brand. */
 function isVariant(text) {
   const hasOnlyVariantWords = listUncoveredWords(text, VARIANTS.findPhrases(text)).length === 0;
-  return hasOnlyVariantWords || AGE_PATTERN.test(text) || CASK_PATTERN.test(text);
+  return hasOnlyVariantWords || startsWithAge(text) || CASK_PATTERN.test(text);
 }
 
 const isVariantLine = (line) => hasPrice(line) && isVariant(line.texts[0]);
@@ -36,4 +37,4 @@ function completeVariants(lines) {
   });
 }
 
-module.exports = { completeVariants, isVariant };
+module.exports = { completeVariants, isVariant, startsWithAge };

@@ -1,7 +1,9 @@
 // Measures whether a text is worded like a name or like a description.
-const { CONNECTORS, TASTING_WORDS } = require('../vocabulary');
+const { CONNECTORS, FLAVORS, TASTING_WORDS, listUncoveredWords } = require('../vocabulary');
 
 const CASED_WORD_PATTERN = /[\p{Lu}\p{Ll}][\p{L}\p{M}'’]*/gu;
+// "2022er", "20th" and "12yo" are no lower-case words.
+const NUMBER_SUFFIX_PATTERN = /(?<=\d)[a-z]{2}\b/g;
 const LIST_SEPARATOR_PATTERN = /[,、،;+·•/]/g;
 // The reader lowers the case of some capitals, so upper case is judged by the majority.
 const MIN_UPPER_CASE_FRACTION = 0.7;
@@ -11,13 +13,15 @@ const MIN_SENTENCE_WORDS = 5;
 const MAX_NAME_WORDS = 9;
 const MAX_USUAL_NAME_LENGTH = 40;
 
+const splitAt = (text, index) => [text.slice(0, index), text.slice(index)];
+
 const countMatches = (text, pattern) => text.match(pattern)?.length ?? 0;
 
 const isCapitalized = (word) => /^(?:\p{Lu}|\p{L}['’]\p{Lu})/u.test(word);
 
 /** Returns 'upper', 'title', 'sentence', 'lower', or 'none' for a script without case. */
 function getLetterCase(text) {
-  const words = text.match(CASED_WORD_PATTERN);
+  const words = text.replace(NUMBER_SUFFIX_PATTERN, '').match(CASED_WORD_PATTERN);
   if (!words) return 'none';
   const letterCount = countMatches(text, /[\p{Lu}\p{Ll}]/gu);
   const isUpperCase = countMatches(text, /\p{Lu}/gu) >= MIN_UPPER_CASE_FRACTION * letterCount;
@@ -52,4 +56,11 @@ function endsMidPhrase(text) {
   return /[,&+-]$/.test(text) || (/^\p{Ll}+$/u.test(lastWord) && CONNECTORS.hasPhrase(lastWord));
 }
 
-module.exports = { endsMidPhrase, getLetterCase, isProse };
+/** Returns whether `text` names nothing but a flavour, as "Salted Caramel" does. */
+function isFlavor(text) {
+  const flavors = FLAVORS.findPhrases(text);
+  const spans = [...flavors, ...CONNECTORS.findPhrases(text)];
+  return flavors.length > 0 && listUncoveredWords(text, spans).length === 0;
+}
+
+module.exports = { endsMidPhrase, getLetterCase, isFlavor, isProse, splitAt };

@@ -32,6 +32,29 @@ function addsDetail({ line, entry }) {
   return detailKind !== null || endsWithPlace;
 }
 
+const addsCompany = ({ line, entry }) => line.isCompany && !entry.nameLine.isCompany;
+
+/** "Foxhole | Loire, France" between "Sancerre" and a price on a line of its own. */
+function listsDetailsBeforePrice({ line, entry, profile }) {
+  const precedesPrice = !entry.hasPrice && hasPrice(line) && !hasOwnPrice(line);
+  const listsDetails = line.details.length > 0 && line.endsWithPlace;
+  return (
+    profile.hasMultilineEntries && precedesPrice && listsDetails && !entry.nameLine.isSubheading
+  );
+}
+
+/** The lines between a wine with its vintage and a price on a line of its own describe that wine. */
+function followsVintage({ line, entry }) {
+  const awaitsPrice = entry.needsPrice && !entry.hasPrice;
+  return awaitsPrice && entry.nameLine.hasVintage && !line.hasVintage && !hasOwnPrice(line);
+}
+
+/** "Chianti Classico 2020" does not describe "Tuscany", which is its heading. */
+function isWineUnderRegion({ line, entry }) {
+  const { detailKind, hasVintage } = entry.nameLine;
+  return line.hasVintage && detailKind === 'origin' && !hasVintage && !entry.hasPrice;
+}
+
 const resemblesName = ({ line, entry }) => !line.isProse && isSameType(line, entry.nameLine);
 
 function startsPricedList({ line, next, profile }) {
@@ -46,10 +69,14 @@ const DESCRIPTION_CUES = {
   isProse: [1.5, ({ line }) => line.isProse],
   isNotice: [2.5, ({ line }) => line.isNotice],
   addsDetail: [1.5, addsDetail],
-  addsCompany: [
-    1,
-    ({ line, entry }) => line.isCompany && !entry.nameLine.isCompany && !entry.hasPrice,
+  addsCompany: [1, (context) => addsCompany(context) && !context.entry.hasPrice],
+  addsCompanyAfterPrice: [
+    2.5,
+    (context) => addsCompany(context) && context.entry.hasPrice && !hasPrice(context.line),
   ],
+  listsDetailsBeforePrice: [2.5, listsDetailsBeforePrice],
+  followsVintage: [2, followsVintage],
+  isWineUnderRegion: [-3, isWineUnderRegion],
   addsAbv: [2, ({ line, entry }) => hasAbv(line) && !entry.hasAbv],
   hasMoreParts: [1.5, ({ line, entry }) => line.details.length > entry.nameLine.details.length + 1],
   lacksListMarker: [2, ({ line, entry }) => entry.nameLine.hasListMarker && !line.hasListMarker],

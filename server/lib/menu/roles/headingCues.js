@@ -10,6 +10,7 @@ const {
   isLarger,
   isSameCase,
   isSameSize,
+  isSameType,
   isTight,
   isWider,
 } = require('./lineTraits');
@@ -20,7 +21,8 @@ function pricesTheListBelow({ line, next, profile }) {
   const hasSectionWords = line.heading !== null || line.isSubheading;
   return (
     isCategory(line) ||
-    (hasSectionWords && (next.hasListMarker || isLarger(line, profile.typicalName)))
+    (hasSectionWords &&
+      (line.hasFlatPrice || next.hasListMarker || isLarger(line, profile.typicalName)))
   );
 }
 
@@ -32,7 +34,8 @@ function precedesPricedList({ line, next, afterNext }) {
 }
 
 function resemblesNextLine({ line, next }) {
-  if (!next || isCategory(line) || hasPrice(next) || next.isTabular) return false;
+  if (isCategory(line) || line.hasFlatPrice) return false;
+  if (!next || hasPrice(next) || next.isTabular) return false;
   return !isLarger(line, next) && isSameCase(line, next);
 }
 
@@ -41,6 +44,13 @@ function isAmongCategories({ line, previous, next }) {
   return (
     previous && isCategory(previous) && isSameSize(line, previous) && (!next || isCategory(next))
   );
+}
+
+/** Returns whether `line` is set and spaced like the name right above it. */
+function continuesList({ line, previous, previousRole, profile }) {
+  const followsName = ['name', 'continuation'].includes(previousRole);
+  if (!followsName || !line.isPhotographed || isCategory(line)) return false;
+  return isSameType(line, previous) && !isWider(line.gapAbove, profile.wideGap);
 }
 
 const HEADING_CUES = {
@@ -54,6 +64,8 @@ const HEADING_CUES = {
   ],
   includesTitle: [1.5, ({ line }) => line.heading?.certainty === 'titled'],
   endsWithColon: [3, ({ line }) => line.endsInText && line.text.endsWith(':')],
+  isWineColor: [1.5, ({ line }) => line.isWineColor && !hasPrice(line)],
+  isDrinkName: [-1.5, ({ line }) => line.isDrinkName && !isCategory(line)],
   isProse: [-2, ({ line }) => line.isProse && !isCategory(line)],
 
   isLarge: [2.5, ({ line, profile }) => isLarger(line, profile.typicalName, FONT_RATIOS.large)],
@@ -75,6 +87,7 @@ const HEADING_CUES = {
       isLarger(line, profile.typicalName),
   ],
   resemblesNextLine: [-2, resemblesNextLine],
+  continuesList: [-2, continuesList],
 
   hasSectionGap: [1, ({ line, previous, profile }) => !previous || hasSectionGap(line, profile)],
   isSpacedSubheading: [
@@ -88,13 +101,16 @@ const HEADING_CUES = {
 
   hasPrice: [-3.5, ({ line }) => hasPrice(line)],
   hasItemFields: [-3, ({ line }) => hasAbv(line) || (line.isTabular && !isCategory(line))],
+  hasVintage: [-2, ({ line }) => line.hasVintage && !isCategory(line)],
   hasListMarker: [-1.5, ({ line }) => line.hasListMarker && !isCategory(line)],
+  hasFlatPrice: [2, ({ line }) => line.hasFlatPrice && line.isSubheading],
   pricesTheListBelow: [4, pricesTheListBelow],
   precedesPricedList: [1.5, precedesPricedList],
 };
 
 const NOTE_CUES = {
   prior: [-2.5, () => true],
+  isDrinkName: [-2, ({ line }) => line.isDrinkName],
   isNotice: [5, ({ line }) => line.isNotice],
   isProse: [2, ({ line }) => line.isProse],
   hasItemFields: [-3, ({ line }) => hasOwnPrice(line) || hasAbv(line) || line.isTabular],

@@ -1,28 +1,48 @@
-// The cues for the lines that name a drink: the name, its second line, and a producer above it.
-const { isGrouped, repeatsAbv, repeatsPrice } = require('./descriptionCues');
+// The cues for the lines that start an entry: the name, and a producer above it.
 const {
   FONT_RATIOS,
   hasAbv,
   hasHeadingWords,
   hasOwnPrice,
   hasPrice,
+  isSameType,
   isLarger,
   isLessLegible,
   isSameCase,
-  isSameSize,
-  isSpaced,
-  isTight,
   isWider,
 } = require('./lineTraits');
 
 const startsGroup = ({ line, next }) => next && isWider(line.gapAbove, next.gapAbove);
 
+/** A section may lack prices on a menu that has them. Only its first name is then in doubt. */
+function continuesUnpricedList({ line, next, previousRole, entry }) {
+  if (previousRole !== 'name' || !entry.needsPrice || entry.hasPrice) return false;
+  return (
+    isSameType(line, entry.nameLine) &&
+    !line.isProse &&
+    !hasPrice(line) &&
+    !(next && hasPrice(next))
+  );
+}
+
+/** "Latte" under "Espresso" is another drink, whereas "Stout" under "Night Ferry" is a style. */
+function isAmongDrinks({ line, previous, next }) {
+  const isUnpricedDrink = (other) =>
+    other?.isDrinkName && isSameCase(line, other) && !hasPrice(other);
+  return line.isDrinkName && [previous, next].some(isUnpricedDrink);
+}
+
 const NAME_CUES = {
   hasPrice: [1, ({ line }) => hasOwnPrice(line)],
   hasListMarker: [1.5, ({ line }) => line.hasListMarker],
-  isTabular: [1.5, ({ line, profile }) => line.isTabular && (hasPrice(line) || !profile.isPriced)],
+  isTabular: [
+    1.5,
+    ({ line, profile }) => line.isTabular && (hasOwnPrice(line) || !profile.isPriced),
+  ],
   followsHeading: [1, ({ previousRole }) => previousRole === 'heading'],
   startsGroup: [0.5, startsGroup],
+  isAmongDrinks: [1.5, isAmongDrinks],
+  continuesUnpricedList: [1.5, continuesUnpricedList],
 
   isProse: [-2, ({ line }) => line.isProse],
   isPlace: [
@@ -45,6 +65,14 @@ const NAME_CUES = {
     -1,
     ({ line, profile }) => line.letterCase !== 'upper' && profile.hasUpperCaseNames,
   ],
+  isOnlyUpperCase: [
+    -1.5,
+    ({ line, profile }) =>
+      line.letterCase === 'upper' &&
+      profile.hasMixedCaseNames &&
+      hasHeadingWords(line) &&
+      !hasPrice(line),
+  ],
   isSmall: [-1, ({ line, profile }) => isLarger(profile.typicalName, line, FONT_RATIOS.large)],
   isTiny: [-2, ({ line, profile }) => isLarger(profile.typicalName, line, FONT_RATIOS.huge)],
   isIllegible: [
@@ -55,33 +83,6 @@ const NAME_CUES = {
     -1,
     ({ previousRole, profile }) => previousRole === 'name' && profile.hasDescriptions,
   ],
-};
-
-const CONTINUATION_CUES = {
-  prior: [-4, () => true],
-  isPasted: [-3, ({ line }) => !line.isPhotographed],
-
-  continuesPhrase: [3, ({ line, previous }) => previous.endsMidPhrase || line.text.startsWith('&')],
-  followsFullLine: [2, ({ line }) => line.mayBeWrapped],
-  followsLongName: [1, ({ previous, profile }) => previous.text.length >= profile.longNameLength],
-  isShortRemainder: [2, ({ line, previous }) => line.text.length < previous.text.length / 2],
-  suppliesPrice: [1.5, ({ line, previous }) => hasOwnPrice(line) && !hasPrice(previous)],
-  isTight: [1.5, ({ line, profile }) => isTight(line, profile)],
-  isGrouped: [1.5, isGrouped],
-
-  isSpaced: [-3, ({ line, profile }) => isSpaced(line, profile)],
-  isLonger: [-1, ({ line, previous }) => line.name.length > previous.text.length],
-  changesSize: [-3, ({ line, previous }) => !isSameSize(line, previous)],
-  changesCase: [-3, ({ line, previous }) => !isSameCase(line, previous)],
-  isDescriptive: [-2, ({ line }) => line.isProse || line.detailKind === 'origin'],
-  isAnotherBrand: [-1.5, ({ line }) => line.detailKind === 'producer' && !line.isCompany],
-  isListItem: [-3, ({ line }) => line.hasListMarker || line.isTabular],
-  followsHeadingWords: [-1, ({ previous }) => hasHeadingWords(previous) && !hasPrice(previous)],
-  followsEndOfName: [
-    -3,
-    ({ previous }) => previous.details.length > 0 || previous.foldedPrice !== null,
-  ],
-  repeatsQuantity: [-6, (context) => repeatsPrice(context) || repeatsAbv(context)],
 };
 
 const BYLINE_CUES = {
@@ -99,4 +100,4 @@ const BYLINE_CUES = {
   ],
 };
 
-module.exports = { BYLINE_CUES, CONTINUATION_CUES, NAME_CUES };
+module.exports = { BYLINE_CUES, NAME_CUES };

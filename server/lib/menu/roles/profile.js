@@ -1,6 +1,6 @@
 // Measures the conventions of one menu, against which each of its lines is judged.
 const { computeFraction, computeMedian, computeQuantile } = require('../../text/statistics');
-const { hasOwnPrice, hasPrice, isCategory } = require('./lineTraits');
+const { hasOwnPrice, hasPrice, isCategory, isLarger, isSameCase } = require('./lineTraits');
 
 const MIN_SAMPLE_COUNT = 3;
 const MIN_SAMPLE_FRACTION = 0.3;
@@ -44,6 +44,15 @@ function measureNames(names) {
   };
 }
 
+/** Returns the usual number of lines from one price to the next, or 0 for too few prices. */
+function computeLinesPerPrice(columns) {
+  const distances = columns.flatMap(({ lines }) => {
+    const indexes = lines.flatMap((line, index) => (hasPrice(line) ? [index] : []));
+    return indexes.slice(1).map((lineIndex, index) => lineIndex - indexes[index]);
+  });
+  return distances.length < MIN_SAMPLE_COUNT ? 0 : computeMedian(distances);
+}
+
 /** Returns the profile of the menu in `columns`, from a guess at which lines are names. */
 function estimateProfile(columns) {
   const lines = columns.flatMap((column) => column.lines);
@@ -65,13 +74,16 @@ function estimateProfile(columns) {
   );
   const isPriceLast =
     linesAfterPrices.length >= Math.max(MIN_SAMPLE_COUNT, lines.filter(hasOwnPrice).length);
+  const hasMultilineEntries = computeLinesPerPrice(columns) > 1;
   const minPricedCount = Math.max(MIN_PRICED_COUNT, MIN_PRICED_FRACTION * candidates.length);
   return {
     ...measureNames(isPriceLast ? linesAfterPrices : narrowSample(candidates, hasOwnPrice)),
     narrowGap: computeQuantile(gaps, GAP_QUANTILES.narrow),
     wideGap: computeQuantile(gaps, GAP_QUANTILES.wide),
     isPriced: isPriceLast || lines.filter(hasPrice).length >= minPricedCount,
-    hasDescriptions: false,
+    hasMultilineEntries,
+    hasDescriptions: hasMultilineEntries,
+    hasDistinctDescriptions: false,
     lacksDescriptions: false,
   };
 }
@@ -81,13 +93,18 @@ function refineProfile(profile, lines) {
   const entryLines = lines.filter(({ role }) => role === 'name' || role === 'description');
   const names = entryLines.filter(({ role }) => role === 'name');
   if (names.length < MIN_SAMPLE_COUNT) return profile;
-  const describedNames = entryLines.filter(
-    ({ role }, index) => role === 'name' && entryLines[index + 1]?.role === 'description',
+  const describedNames = entryLines
+    .map((name, index) => ({ name, description: entryLines[index + 1] }))
+    .filter(({ name, description }) => name.role === 'name' && description?.role === 'description');
+  const distinctFraction = computeFraction(
+    describedNames,
+    ({ name, description }) => isLarger(name, description) || !isSameCase(name, description),
   );
   return {
     ...profile,
     ...measureNames(narrowSample(names, hasOwnPrice)),
     hasDescriptions: describedNames.length > names.length / 2,
+    hasDistinctDescriptions: distinctFraction >= DOMINANT_FRACTION,
     lacksDescriptions: describedNames.length <= RARE_FRACTION * names.length,
   };
 }

@@ -4,10 +4,11 @@
 // A cue is `[weight, test]`, and a role's score is the sum of the weights whose test passes. Weights
 // are rough log-odds. A test receives `line`, its neighbours `previous`, `next` and `afterNext`, the
 // menu's `profile`, and the reading so far: `previousRole`, the open `entry` and the `lastHeading`.
+const { CONTINUATION_CUES } = require('./continuationCues');
 const { DESCRIPTION_CUES } = require('./descriptionCues');
 const { HEADING_CUES, NOTE_CUES } = require('./headingCues');
 const { hasAbv, hasPrice } = require('./lineTraits');
-const { BYLINE_CUES, CONTINUATION_CUES, NAME_CUES } = require('./nameCues');
+const { BYLINE_CUES, NAME_CUES } = require('./nameCues');
 
 const listCues = (cues) => Object.values(cues).map(([weight, test]) => ({ weight, test }));
 

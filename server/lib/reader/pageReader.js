@@ -5,7 +5,7 @@ const { reduceBlur } = require('./blur');
 const { buildBoxes } = require('./boxes');
 const { detectOverview, detectZoomedLines, MAX_PIXEL_COUNT } = require('./detection/passes');
 const { countPixels, decodeImage, rotateImage } = require('./image');
-const { findRotation } = require('./orientation');
+const { findRotation, isSideways, isUpright } = require('./orientation');
 const { removeOverlaps } = require('./overlaps');
 const { readLines } = require('./recognition/lineReader');
 
@@ -35,18 +35,27 @@ async function readLabel(context, overview) {
   return removeOverlaps(await readLines(context, overview.image, lines));
 }
 
+/** Resolves to `{ image, readings }`, with `image` rotated upright. */
+async function readUpright(context, image, kind) {
+  const readOverview = kind === 'menu' ? readMenu : readLabel;
+  const pixelCount = OVERVIEW_PIXEL_COUNTS[kind];
+  const overview = await detectOverview(context, image, pixelCount);
+
+  // Nearly every photo is upright, and its readings prove that at no extra cost.
+  const readings = isSideways(overview.lines) ? [] : await readOverview(context, overview);
+  const rotation = isUpright(readings) ? 0 : await findRotation(context, image, overview.lines);
+  if (rotation === 0) return { image, readings };
+
+  const rotatedImage = await rotateImage(image, rotation);
+  const rotatedOverview = await detectOverview(context, rotatedImage, pixelCount);
+  return { image: rotatedImage, readings: await readOverview(context, rotatedOverview) };
+}
+
 /** Resolves to a Page, `{ width, height, boxes }`. `kind` is 'menu' or 'label'. */
 async function readPage(context, imageBuffer, kind) {
-  const image = await prepareImage(context, imageBuffer);
-  const pixelCount = OVERVIEW_PIXEL_COUNTS[kind];
-  let overview = await detectOverview(context, image, pixelCount);
-  const rotation = await findRotation(context, image, overview.lines);
-  if (rotation !== 0) {
-    overview = await detectOverview(context, await rotateImage(image, rotation), pixelCount);
-  }
-  const readings = await (kind === 'menu' ? readMenu : readLabel)(context, overview);
-  const { width, height } = overview.image;
-  return { width, height, boxes: buildBoxes(readings, kind) };
+  const preparedImage = await prepareImage(context, imageBuffer);
+  const { image, readings } = await readUpright(context, preparedImage, kind);
+  return { width: image.width, height: image.height, boxes: buildBoxes(readings, kind) };
 }
 
 module.exports = { readPage };

@@ -95,6 +95,15 @@ describe('reading photos', () => {
     );
   });
 
+  it('does not rotate a label because of vertical small print', async () => {
+    const text = 'Keep cold and recycle the empty can after use';
+    const smallPrint = [560, 585, 610].map((x) => ({ text, x, y: 30, fontSize: 16, degrees: 90 }));
+    const page = await readLabel(
+      await renderTextImage([{ text: 'HARBOR', y: 220, fontSize: 90 }, ...smallPrint]),
+    );
+    assert.deepEqual([page.width, page.height], [640, 400]);
+  });
+
   it('reads text on an arc', async () => {
     // The letters are evenly spaced, so they must be of similar width.
     const text = 'BURGUNDY';

@@ -31,9 +31,10 @@ function growRegions({ probabilities, width }, regions, threshold, visited) {
 
 /** Returns the connected regions of the pixels above `threshold` that are not yet `visited`. */
 function findRegions(map, threshold, visited) {
+  const { probabilities } = map;
   const regions = [];
   for (let index = 0; index < visited.length; index++) {
-    if (visited[index] || map.probabilities[index] <= threshold) continue;
+    if (probabilities[index] <= threshold || visited[index]) continue;
     const region = [index];
     growRegions(map, [region], threshold, visited);
     regions.push(region);

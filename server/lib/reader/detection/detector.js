@@ -17,10 +17,11 @@ function buildInput({ pixels, width, height }, buffer) {
   const values = buffer.subarray(0, CHANNEL_COUNT * pixelCount);
   for (let plane = 0; plane < CHANNEL_COUNT; plane++) {
     const channel = CHANNEL_COUNT - 1 - plane;
+    const planeValues = values.subarray(plane * pixelCount);
     const scale = 1 / (255 * CHANNEL_DEVIATIONS[plane]);
     const shift = CHANNEL_MEANS[plane] / CHANNEL_DEVIATIONS[plane];
     for (let index = 0; index < pixelCount; index++) {
-      values[plane * pixelCount + index] = pixels[index * CHANNEL_COUNT + channel] * scale - shift;
+      planeValues[index] = pixels[index * CHANNEL_COUNT + channel] * scale - shift;
     }
   }
   return { values, width, height };

@@ -11,6 +11,7 @@ const FEATURE_WEIGHTS = {
   producer: 0.2,
   origin: 0.05,
   trait: 0.05,
+  smoke: 0.1,
   ingredient: 0.05,
   descriptor: 0.05,
   word: 0.1,
@@ -75,6 +76,8 @@ function listCategoricalFeatures(profile) {
     producer: [profile.producerKey],
     origin: profile.origins,
     trait: profile.traits,
+    // Smoke divides drinkers more than any other trait, and its absence counts too.
+    smoke: [profile.traits.includes('smoky') ? 'present' : 'absent'],
     ingredient: profile.ingredients,
     descriptor: profile.descriptors,
     word: [...new Set(foldText(profile.source.name).match(WORD_PATTERN))],

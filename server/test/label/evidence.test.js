@@ -19,6 +19,10 @@ describe('text that shows no drink', () => {
     assert.equal(drink, null);
   });
 
+  test('gives null for only a title and a year', () => {
+    assert.equal(parseLabelLines([80, 'Annual Report'], [30, '2023']), null);
+  });
+
   test("gives null for oil in a wine bottle's size", () => {
     const drink = parseLabelLines([80, 'BELMORA'], [50, 'OLIVE OIL'], [20, '750 ml']);
     assert.equal(drink, null);
@@ -83,11 +87,6 @@ describe('text that shows no drink', () => {
 });
 
 describe('text that shows a drink', () => {
-  test('can be only a name and a vintage', () => {
-    const drink = parseLabelLines([80, 'BELMORA'], [30, '2017']);
-    assert.equal(drink.name, 'Belmora 2017');
-  });
-
   test('can be a city with a vintage', () => {
     const drink = parseLabelLines([80, 'BELMORA'], [40, 'BORDEAUX'], [30, '2017']);
     assert.equal(drink.collection, 'Wine');

@@ -3,7 +3,7 @@ const { buildNameKey } = require('@aftersip/common/text');
 const cityGroups = require('../data/cities.json');
 const { MAX_MISREAD_CONFIDENCE } = require('../vocabulary/misreadings');
 const { findSpanOfKind, listSpansOfKind } = require('../vocabulary/spans');
-const { hasListedWord, isParticle, splitWords } = require('../vocabulary/words');
+const { hasListedWord, splitWords } = require('../vocabulary/words');
 
 // One clear vote reaches the minimum. An ambiguous or misread word needs support.
 const MIN_EVIDENCE = 2.2;
@@ -22,9 +22,6 @@ const MAX_PRICE_COUNT = 5;
 
 // Without a known word, text that is read less clearly than this may be in another script.
 const MIN_UNSUPPORTED_TITLE_CONFIDENCE = 0.9;
-
-// A poster or a book cover that has a year also has more text than a name and a producer.
-const MAX_MINIMAL_LABEL_BLOCK_COUNT = 2;
 
 const CITY_NAMES = cityGroups.flatMap(({ phrases }) => phrases);
 
@@ -70,12 +67,6 @@ function isClearTitle({ role, confidence }) {
   return role === 'title' && confidence >= MIN_UNSUPPORTED_TITLE_CONFIDENCE;
 }
 
-/** Many a wine's front label has only a name and, on a line of its own, the vintage. */
-function isMinimalWineLabel(blocks, { hasVintageLine }) {
-  const isName = (block) => isClearTitle(block) && !isParticle(splitWords(block.text).at(-1));
-  return hasVintageLine && blocks.length <= MAX_MINIMAL_LABEL_BLOCK_COUNT && blocks.every(isName);
-}
-
 /** Returns whether there is an ABV, a bottle size, or enough in known words and other numbers. */
 function hasDrinkEvidence(blocks, votes, numbers) {
   if (numbers.priceCount > MAX_PRICE_COUNT) return false;
@@ -83,7 +74,6 @@ function hasDrinkEvidence(blocks, votes, numbers) {
   if (numbers.isAbvCertain) return true;
   if (blocks.some(isOtherProduct)) return false;
   if (numbers.hasBottleSize) return true;
-  if (isMinimalWineLabel(blocks, numbers) && !isSign(blocks)) return true;
 
   const hasAlcoholNotice = listSpansOfKind(blocks, ['alcoholNotice']).length > 0;
   const supportCount = [

@@ -91,7 +91,6 @@ function readNumbers(lines) {
     hasBottleSize: containerCollection !== null || hasVolumeOf(OTHER_BOTTLE_SIZE_PATTERN),
     containerCollection,
     vintage,
-    hasVintageLine: lines.some((line) => line.text === vintage),
     age: findAgeStatement(text) ?? findBareNumber(lines, BARE_AGE_PATTERN, MIN_BARE_AGE_SIZE),
     nameNumber: findBareNumber(lines, BARE_NUMBER_PATTERN, MIN_BARE_NUMBER_SIZE),
     priceCount: text.match(PRICE_PATTERN)?.length ?? 0,

@@ -14,7 +14,7 @@ const pickModeSchema = z.enum(PICK_MODES);
 const contextTextSchema = z
   .string()
   .trim()
-  .overwrite((text) => text.slice(0, MAX_NAME_LENGTH));
+  .overwrite((text) => [...text].slice(0, MAX_NAME_LENGTH).join(''));
 const optionalContextTextSchema = contextTextSchema.nullish().transform((text) => text || null);
 
 const contextDrinkSchema = z.object({

@@ -11,22 +11,23 @@ import {
   selectDrinks,
   selectDrinkTastings,
   selectTagsById,
+  selectTastings,
   selectTastingsByDrinkId,
   selectWishlistMatcher,
 } from './diary';
 
 export const selectLibraryEntries = createSelector(
-  [selectDrinks, selectTastingsByDrinkId],
+  [selectDrinks, selectTastings],
   buildLibraryEntries,
 );
 
 export const selectSearchIndex = createSelector(
-  [selectLibraryEntries, selectTagsById],
+  [selectDrinks, selectTastingsByDrinkId, selectTagsById],
   buildSearchIndex,
 );
 
 export const selectPickContext = createSelector(
-  [selectLibraryEntries, selectCollectionsById],
+  [selectLibraryEntries, selectTastings, selectCollectionsById],
   buildPickContext,
 );
 

@@ -9,13 +9,10 @@ const PALATE_ENTRY_COUNT = 3;
 // One pass over the tastings; every other figure is derived from the totals per drink.
 function accumulateTastings(tastings, drinksById) {
   const totalsByDrinkId = new Map();
+  drinksById.forEach((drink, id) => totalsByDrinkId.set(id, createTotal(drink)));
   const spendByCurrency = {};
   for (const { drinkId, rating, priceMinor, currency } of tastings) {
-    let total = totalsByDrinkId.get(drinkId);
-    if (!total) {
-      total = createTotal(drinksById.get(drinkId));
-      totalsByDrinkId.set(drinkId, total);
-    }
+    const total = totalsByDrinkId.get(drinkId);
     total.tastingCount += 1;
     if (rating !== null) {
       total.ratingSum += rating;
@@ -24,7 +21,8 @@ function accumulateTastings(tastings, drinksById) {
     if (priceMinor !== null)
       spendByCurrency[currency] = (spendByCurrency[currency] ?? 0) + priceMinor;
   }
-  return { drinkTotals: [...totalsByDrinkId.values()], spendByCurrency };
+  const drinkTotals = [...totalsByDrinkId.values()].filter(({ tastingCount }) => tastingCount > 0);
+  return { drinkTotals, spendByCurrency };
 }
 
 function countByCollection(drinkTotals) {

@@ -9,8 +9,8 @@ import { getLanguageDirection, resolveLanguage } from '../../i18n/languages';
 import { sizes, useTheme } from '../../theme';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-// `inverted` mirrors the slider, so the layout must not mirror it a second time.
-const LEFT_TO_RIGHT = { direction: 'ltr' };
+// `inverted` mirrors the native slider, so the layout must not mirror it a second time.
+const LEFT_TO_RIGHT = Platform.select({ native: { direction: 'ltr' } });
 
 // UIKit lays the slider out by the system's language, whichever language is chosen in the app.
 function getNativeDirection(system) {

@@ -11,4 +11,7 @@ const COLLECTION_NAMES = [
   'Other',
 ];
 
-module.exports = { COLLECTION_NAMES };
+const SPIRIT_COLLECTIONS = ['Whisky', 'Spirits'];
+const ALCOHOLIC_COLLECTIONS = ['Wine', 'Beer', 'Cocktails', ...SPIRIT_COLLECTIONS];
+
+module.exports = { ALCOHOLIC_COLLECTIONS, COLLECTION_NAMES, SPIRIT_COLLECTIONS };

@@ -1,4 +1,5 @@
 // Derives the attributes by which drinks are compared: lineage, flavour traits and ingredients.
+const { ALCOHOLIC_COLLECTIONS } = require('@aftersip/common/collections');
 const { getOriginLineage, getStyle, getStyleLineage, listRelatedStyles } = require('./catalog');
 const {
   hasUnknownWords,
@@ -11,7 +12,6 @@ const { resolveDrink } = require('./identifyDrink');
 const { matchIngredients } = require('./terms');
 const { joinTokenKeys } = require('./tokens');
 
-const ALCOHOLIC_COLLECTIONS = ['Beer', 'Wine', 'Cocktails', 'Whisky', 'Spirits'];
 const MAX_ALCOHOL_FREE_ABV = 0.5;
 const ALCOHOL_FREE_PATTERN =
   /\b(?:0[.,]0|alcohol[ -]free|non[ -]?alcoholic|alkoholfrei\w*|sans alcool|sin alcohol)\b/i;

@@ -1,6 +1,5 @@
 // Reads the age statement in the name of a whisky or another spirit.
-
-const AGED_COLLECTIONS = ['Whisky', 'Spirits'];
+const { SPIRIT_COLLECTIONS } = require('@aftersip/common/collections');
 
 // Outside this range a number without a unit is more often an edition or a proof than an age.
 const MIN_BARE_AGE = 8;
@@ -17,7 +16,7 @@ const BARE_NUMBER_PATTERN =
 
 /** Returns the age in years, or null. A number inside one of `matches` ("Monkey 47") is no age. */
 function findAge(name, { collection, matches }) {
-  if (!AGED_COLLECTIONS.includes(collection)) return null;
+  if (!SPIRIT_COLLECTIONS.includes(collection)) return null;
   const statedAge = STATED_AGE_PATTERN.exec(name);
   if (statedAge) return Number(statedAge[0]);
 

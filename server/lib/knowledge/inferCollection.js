@@ -1,4 +1,5 @@
 // Decides a drink's collection by a weighted vote of the terms in its fields.
+const { SPIRIT_COLLECTIONS } = require('@aftersip/common/collections');
 const { getStyle, getStyleLineage } = require('./catalog');
 const { isDrinkNoun } = require('./fieldMatches');
 const { matchIngredients } = require('./terms');
@@ -11,7 +12,6 @@ const INEXACT_FACTOR = 0.7;
 // In "Coffee Stout" and "Bourbon Vanilla Tea" only the last noun says what the drink is.
 const MODIFIER_FACTOR = 0.4;
 
-const SPIRIT_COLLECTIONS = ['Spirits', 'Whisky'];
 const COCKTAIL_BASE_COLLECTIONS = [...SPIRIT_COLLECTIONS, 'Coffee', 'Tea'];
 const MIN_RECIPE_PARTS = 3;
 

@@ -1,11 +1,10 @@
 // Composes the drink's name from its brand, its title, its designations, and its vintage or age.
+const { SPIRIT_COLLECTIONS } = require('@aftersip/common/collections');
 const { buildNameKey } = require('@aftersip/common/text');
 const { isRepetition } = require('../layout/titles');
 const { findSpanOfKind } = require('../vocabulary/spans');
 const { findDesignations } = require('./designations');
 const { trimPunctuation } = require('./formatting');
-
-const SPIRIT_COLLECTIONS = ['Whisky', 'Spirits'];
 
 // Beers and wines share one title across a range, so the style tells them apart.
 const COLLECTIONS_NAMED_BY_STYLE = ['Wine', 'Beer'];

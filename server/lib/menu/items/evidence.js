@@ -1,4 +1,5 @@
 // Collects what the text of one entry says about whether it is a drink.
+const { ALCOHOLIC_COLLECTIONS } = require('@aftersip/common/collections');
 const { findDrinkWords } = require('../headings');
 const { isCompany } = require('../lines/details');
 const {
@@ -10,8 +11,6 @@ const {
   findTerms,
   listUncoveredWords,
 } = require('../vocabulary');
-
-const ALCOHOLIC_COLLECTIONS = ['Wine', 'Beer', 'Cocktails', 'Whisky', 'Spirits'];
 
 function findDrinkTerms(text) {
   const nouns = findDrinkWords(text).map(({ collections, start, end }) => ({

@@ -1,5 +1,6 @@
 // Decides which unmarked numbers are prices, and which belong to a name.
 // "Mojito 12" and "Macallan 12" look alike, so the decision rests on the whole menu.
+const { SPIRIT_COLLECTIONS } = require('@aftersip/common/collections');
 const { computeFraction, computeMedian } = require('../../text/statistics');
 const { parseHeading } = require('../headings');
 const { findTerms } = require('../vocabulary');
@@ -12,7 +13,6 @@ const TRAILING_NUMBERS_PATTERN = new RegExp(
 );
 const LIST_SEPARATOR_PATTERN = /[,|•·]/;
 const COMMON_AGES = new Set([3, 5, 7, 8, 10, 12, 14, 15, 16, 17, 18, 21, 23, 25, 30, 40]);
-const AGED_COLLECTIONS = ['Whisky', 'Spirits'];
 const YEAR_RANGE = { min: 1500, max: 2049 };
 const GLASSES_PER_BOTTLE = { min: 2.5, max: 6 };
 const MIN_PRICED_FRACTION = 0.2;
@@ -33,7 +33,7 @@ function findTrailingNumber(text = '') {
   if (!amount || isYear(amount) || terms.some((term) => term.end > match.index + 1)) return null;
   const isAgedDrink =
     !LIST_SEPARATOR_PATTERN.test(text) &&
-    terms.some((term) => term.kind === 'producer' && AGED_COLLECTIONS.includes(term.collection));
+    terms.some((term) => term.kind === 'producer' && SPIRIT_COLLECTIONS.includes(term.collection));
   return {
     text: text.slice(0, match.index),
     amount,

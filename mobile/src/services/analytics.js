@@ -1,5 +1,6 @@
 // Batches allow-listed usage events and redacted crash reports to our own server.
 import { buildCrashEvent, eventSchema, MAX_EVENTS_PER_BATCH } from '@aftersip/common/events';
+import { ignoreFailure } from '../lib/errors';
 
 const FLUSH_DELAY_MS = 30_000;
 const FATAL_CRASH_KEY = 'fatalCrash';
@@ -48,13 +49,13 @@ export function createAnalytics({ api, secureStorage, appVersion }) {
       queue = [];
       await flushEvents();
     }
-    await consumeStoredCrash().catch(() => {});
+    await ignoreFailure(consumeStoredCrash());
   }
 
   return {
     flushEvents,
     setEnabled,
     trackEvent,
-    reportCrash: (error, options) => reportCrash(error, options).catch(() => {}),
+    reportCrash: (error, options) => ignoreFailure(reportCrash(error, options)),
   };
 }

@@ -1,6 +1,7 @@
 // Keeps the native layout direction, which is read only at start, equal to `direction`.
 import { useEffect, useEffectEvent } from 'react';
 import useServices from '../../hooks/useServices';
+import { ignoreFailure } from '../../lib/errors';
 
 const RESTART_KEY = 'restartedForDirection';
 
@@ -25,7 +26,7 @@ export default function useLayoutDirection(direction, { followsSystem }) {
 
   const correctInitialDirection = useEffectEvent(() => {
     // After a failure, the direction is correct from the next start.
-    if (followsSystem) restartOnMismatch(services, direction).catch(() => {});
+    if (followsSystem) ignoreFailure(restartOnMismatch(services, direction));
   });
   useEffect(() => {
     correctInitialDirection();

@@ -3,7 +3,7 @@ import { MAX_ABV, MAX_NAME_LENGTH, MAX_RATING, MIN_RATING } from '@aftersip/comm
 import { PICK_MODES } from '@aftersip/common/picks';
 import { z } from '@aftersip/common/zod';
 import { convertToMajorUnits, CURRENCY_CODES } from '../currencies';
-import { BUILT_IN_COLLECTIONS } from '../diary/collections';
+import { listAllCollections } from '../diary/collections';
 import { MAX_NOTES_LENGTH } from '../diary/formSchemas';
 import { PRICE_LIMIT } from '../numberInput';
 import { THEME_PREFERENCES } from '../themePreferences';
@@ -110,7 +110,7 @@ export const manifestSchema = formatSchema.extend({
 
 /** Returns whether the IDs of each table are unique and every reference has its target. */
 export function hasValidReferences(diary, archivePaths) {
-  const tables = { ...diary, collections: [...BUILT_IN_COLLECTIONS, ...diary.collections] };
+  const tables = { ...diary, collections: listAllCollections(diary.collections) };
   const ids = {};
   for (const tableName of DIARY_TABLE_NAMES) {
     ids[tableName] = new Set(tables[tableName].map((entity) => entity.id));

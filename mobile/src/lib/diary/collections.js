@@ -15,7 +15,11 @@ export function getBuiltInCollectionId(name) {
   return BUILT_IN_COLLECTIONS.find((entry) => entry.name === name)?.id ?? OTHER_COLLECTION_ID;
 }
 
+export function listAllCollections(customCollections) {
+  return [...BUILT_IN_COLLECTIONS, ...customCollections];
+}
+
 export function getNextSortValue(customCollections) {
-  const collections = [...BUILT_IN_COLLECTIONS, ...customCollections];
+  const collections = listAllCollections(customCollections);
   return Math.max(...collections.map(({ sort }) => sort)) + 1;
 }

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { indexById } from '../arrays';
 import { convertToMajorUnits, CURRENCIES } from '../currencies';
 import { getWallClockText } from '../dates';
-import { BUILT_IN_COLLECTIONS } from '../diary/collections';
+import { listAllCollections } from '../diary/collections';
 import { forEachBatch } from '../import/batches';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '../import/limits';
 import { CSV_HEADERS, FORMULA_PATTERN, joinTagNames } from './csvFormat';
@@ -61,7 +61,7 @@ function buildRow({ drink, drinkNumber, tasting }, context) {
  */
 export async function buildCsvFiles(diary, { usesDecimalComma }, onProgress) {
   const context = {
-    collectionsById: indexById([...BUILT_IN_COLLECTIONS, ...diary.collections]),
+    collectionsById: indexById(listAllCollections(diary.collections)),
     tagsById: indexById(diary.tags),
     decimalSeparator: usesDecimalComma ? ',' : '.',
   };

@@ -1,6 +1,6 @@
 // The third step of an import: from valid rows to the entities that the diary lacks.
 import { getId } from '../arrays';
-import { BUILT_IN_COLLECTIONS, getNextSortValue } from '../diary/collections';
+import { getNextSortValue, listAllCollections } from '../diary/collections';
 import { createDrinkMatcher } from '../diary/drinkMatcher';
 import { buildDrink, buildTasting, buildWishlistItem } from '../diary/entities';
 import { normalizeName } from '../diary/names';
@@ -63,7 +63,7 @@ function planWishlist(rows, diary, { collections, generateId }) {
 
 /** Returns `{ additions, duplicateRows }`; `additions` holds the new entities of each table. */
 export function planImport(validRows, diary, { generateId, now }) {
-  const storedCollections = [...BUILT_IN_COLLECTIONS, ...diary.collections];
+  const storedCollections = listAllCollections(diary.collections);
   const collections = createNameRegistry(storedCollections, generateId);
   const tags = createNameRegistry(diary.tags, generateId);
   const context = { collections, tags, generateId, now };

@@ -1,5 +1,6 @@
 // Reads and writes entities as JSON rows. Each table crosses the native boundary as one string,
 // which is much faster than one call or one object per row.
+import { ignoreFailure } from '../../lib/errors';
 import { TABLE_NAMES } from './tables';
 
 export async function readTables(database) {
@@ -40,6 +41,6 @@ export async function writeChanges(database, changes) {
   // Deleted text stays in the write-ahead log until it is truncated. The transaction is already
   // committed, so a failed truncation is not a failed write; the next deletion repeats it.
   if (changes.some(({ deletedIds }) => deletedIds.length > 0)) {
-    await database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+    await ignoreFailure(database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
   }
 }

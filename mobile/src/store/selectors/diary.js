@@ -1,7 +1,7 @@
 // Reads the diary, with memoised indexes over it.
 import { createSelector } from '@reduxjs/toolkit';
 import { findById, groupBy, indexById } from '../../lib/arrays';
-import { BUILT_IN_COLLECTIONS } from '../../lib/diary/collections';
+import { listAllCollections } from '../../lib/diary/collections';
 import { createDrinkMatcher } from '../../lib/diary/drinkMatcher';
 
 const NO_TASTINGS = [];
@@ -15,7 +15,7 @@ export const selectWishlist = (state) => state.diary.wishlist;
 export const selectPicks = (state) => state.diary.picks;
 
 export const selectCollections = createSelector([selectCustomCollections], (customCollections) =>
-  [...BUILT_IN_COLLECTIONS, ...customCollections].sort((left, right) => left.sort - right.sort),
+  listAllCollections(customCollections).sort((left, right) => left.sort - right.sort),
 );
 
 export const selectCollectionsById = createSelector([selectCollections], indexById);

@@ -1,4 +1,5 @@
 // Buys, restores and refreshes Premium. Only the server's answer grants it.
+import { ignoreFailure } from '../../lib/errors';
 import { selectEntitlement } from '../selectors/device';
 import { entitlementReceived } from '../slices/entitlement';
 
@@ -14,7 +15,7 @@ export function confirmPurchase(purchase) {
     dispatch(storeEntitlement(entitlement));
     // Finishing comes last: the store delivers an unfinished purchase again, or refunds it. For the
     // same reason a failure to finish is harmless.
-    await services.billing.finishPurchase(purchase).catch(() => {});
+    await ignoreFailure(services.billing.finishPurchase(purchase));
     return entitlement.premium;
   };
 }

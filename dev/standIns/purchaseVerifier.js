@@ -15,4 +15,4 @@ const purchaseVerifier = {
   },
 };
 
-module.exports = { DEV_PURCHASE_PREFIX, purchaseVerifier };
+module.exports = { purchaseVerifier };
